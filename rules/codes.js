@@ -1,0 +1,34 @@
+export const CODE_LENGTH = 6;
+
+// 32 symbols divide a byte evenly, so every one is drawn as often as the others.
+export const INVITE_ALPHABET = "ABCDEFGHJKLMNPQRSTUVWXYZ23456789";
+
+const SEPARATORS = /[\s\u00ad\u200b-\u2015\u202a-\u202e\u2060-\u2069\u2212-]/g;
+const INVITE_LINK = /\/join\/([a-z0-9-]+)/i;
+
+export function cleanCode(typed) {
+  return typed.normalize("NFKC").replace(SEPARATORS, "").toUpperCase();
+}
+
+// People paste the bare code, the link, or the whole shared message.
+export function readInviteCode(typed) {
+  return cleanCode(typed.match(INVITE_LINK)?.[1] ?? typed);
+}
+
+// People paste the bare code, or the line of the email that holds it.
+export function readSignInCode(typed) {
+  const cleaned = cleanCode(typed);
+  const runs = cleaned.match(/\d+/g) ?? [];
+  return runs.find((run) => run.length === CODE_LENGTH) ?? cleaned;
+}
+
+export function inviteCodeFromBytes(bytes) {
+  return Array.from(
+    bytes,
+    (byte) => INVITE_ALPHABET[byte % INVITE_ALPHABET.length],
+  ).join("");
+}
+
+export function invitePath(code) {
+  return `/join/${code}`;
+}
