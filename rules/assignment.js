@@ -11,18 +11,12 @@ export function keep(task) {
 }
 
 // Undo compares the count of `handovers` to tell whether a turn has moved again.
-export function handOver(task, assigneeId, reason) {
+export function reassign(task, { assigneeId, rotation }, reason) {
+  if (assigneeId === task.assigneeId) return keep({ ...task, rotation });
   return {
-    task: { ...task, assigneeId, handovers: task.handovers + 1 },
+    task: { ...task, assigneeId, rotation, handovers: task.handovers + 1 },
     handover: reason,
   };
-}
-
-export function reassign(task, { assigneeId, rotation }, reason) {
-  const changed = { ...task, rotation };
-  return assigneeId === task.assigneeId
-    ? keep(changed)
-    : handOver(changed, assigneeId, reason);
 }
 
 function canHold(assigneeId, { userId, group }) {

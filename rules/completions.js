@@ -1,5 +1,5 @@
 import { addHours } from "date-fns/addHours";
-import { handOver, keep, reopenTask } from "./assignment.js";
+import { keep, reassign, reopenTask } from "./assignment.js";
 import { UNDO_HOURS } from "./limits.js";
 import { refusal } from "./refusals.js";
 import { nextHolder, takesTurns } from "./rotation.js";
@@ -33,9 +33,9 @@ export function completeTask(task, completionId, { userId, now, today }) {
   const { occurrenceDate, obstacle } = taskState(task, today);
   if (obstacle) throw refusal(obstacle);
 
-  const passed = task.rotation
-    ? handOver(task, nextHolder(task, userId), "turn")
-    : keep(task);
+  const { rotation } = task;
+  const assigneeId = rotation ? nextHolder(task, userId) : task.assigneeId;
+  const passed = reassign(task, { assigneeId, rotation }, "turn");
   const completion = {
     id: completionId,
     taskId: task.id,
@@ -46,7 +46,7 @@ export function completeTask(task, completionId, { userId, now, today }) {
     day: today,
     completedAt: now.toISOString(),
     undone: false,
-    holderId: task.rotation ? task.assigneeId : null,
+    holderId: rotation ? task.assigneeId : null,
     handovers: passed.task.handovers,
   };
   const completed = {
@@ -96,6 +96,7 @@ export function undoCompletion({ task, completion, standing }, action) {
   restored.updatedAt = now.toISOString();
   const turnReturned =
     task.handovers === completion.handovers &&
+    task.assigneeId !== completion.holderId &&
     takesTurns(task, completion.holderId);
   if (turnReturned) {
     restored.assigneeId = completion.holderId;

@@ -69,8 +69,13 @@ export const id = matching(v.UUID_REGEX, "The id must be a UUID.", (value) =>
 
 const BAD_DAY = "Choose a real date, from the year 2000 to 2999.";
 export const day = v.pipe(
-  matching(/^2\d{3}-\d\d-\d\d$/, BAD_DAY),
-  v.check((value) => dateToDay(dayToDate(value)) === value, BAD_DAY),
+  v.string(BAD_DAY),
+  v.trim(),
+  v.check(
+    (value) =>
+      /^2\d{3}-\d\d-\d\d$/.test(value) && dateToDay(dayToDate(value)) === value,
+    BAD_DAY,
+  ),
 );
 
 export const month = matching(

@@ -104,6 +104,8 @@ export const newTaskInput = form({
   habitTemplateId: v.nullish(field.requiredLine("The habit id", 60)),
 });
 
+export const newCompletionInput = form({ id: field.id });
+
 export const prizeInput = form({
   prize: field.requiredLine("Prize", TEXT_LIMITS.prize),
   goalStars: v.nullish(field.wholeNumber("The goal", 1, MAX_GOAL_STARS), null),

@@ -12,3 +12,8 @@ export function monthsBetween(first, end) {
 export function prizeMonths(today) {
   return [monthOf(today), shiftMonth(monthOf(today), 1)];
 }
+
+// Whether a present member was also one at a month's end, in this stay or an earlier one.
+export function sawMonthEnd({ joinedMonth, earlierMonths }, month) {
+  return joinedMonth <= month || earlierMonths.includes(month);
+}

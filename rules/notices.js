@@ -1,24 +1,26 @@
-import { dayToDate } from "./days.js";
+import { monthName } from "./wording/dates.js";
+import { counted } from "./wording/numbers.js";
+import { listNames } from "./wording/people.js";
 
 // A notice is stored as { userId, groupId, kind, reason, taskId, month, personIds, details }, and
 // worded when it is read, so that it never keeps the name of an account that has been deleted.
 
 const MAX_NAMED_WINNERS = 3;
-const MONTH_NAME = new Intl.DateTimeFormat("en-US", { month: "long" });
 
 export const NOTICE_TOGGLES = {
   assignment: "notifyAssign",
   monthEnd: "notifyMonthEnd",
 };
 
-// `changes` are one action's { task, handover }. Whoever else got tasks from it gets one notice.
+// `changes` are one action's { task, handover }. Whoever else got tasks from it gets one notice a group.
 export function handoverNotices(changes, { actorId, leaverId }) {
   const notices = new Map();
   for (const { task, handover } of changes) {
     const userId = task.assigneeId;
     if (!handover || !userId || userId === actorId) continue;
-    const count = (notices.get(userId)?.details.count ?? 0) + 1;
-    notices.set(userId, {
+    const key = `${task.groupId} ${userId}`;
+    const count = (notices.get(key)?.details.count ?? 0) + 1;
+    notices.set(key, {
       userId,
       groupId: task.groupId,
       kind: "assignment",
@@ -47,19 +49,8 @@ export function monthEndNotice(userId, result, reason) {
   };
 }
 
-function counted(count, noun) {
-  return `${count.toLocaleString("en-US")} ${noun}${count === 1 ? "" : "s"}`;
-}
-
-function listNames(names, count) {
-  const unnamed = count - names.length;
-  const parts = unnamed > 0 ? [...names, counted(unnamed, "other")] : names;
-  const last = parts[parts.length - 1];
-  return count > 1 ? `${parts.slice(0, -1).join(", ")} and ${last}` : last;
-}
-
 function monthResult(names, { count, stars, prize }, month) {
-  const name = MONTH_NAME.format(dayToDate(`${month}-15`));
+  const name = monthName(month);
   if (count === 0) return `${name} ended without a winner.`;
   const score = `${counted(stars, "star")}${count > 1 ? " each" : ""}`;
   const result = `${listNames(names, count)} won ${name} with ${score}.`;

@@ -55,7 +55,10 @@ const REFUSALS = {
     `A space can hold up to ${MAX_OPEN_TASKS_PER_SPACE.toLocaleString("en-US")} open tasks. Complete or delete some first.`,
   ],
   too_large: [413, `That request is over the limit of ${MAX_BODY_KB} KB.`],
-  too_often: [429, (limit) => `The limit is ${limit}. Try again later.`],
+  too_often: [
+    429,
+    (limit, advice = "Try again later.") => `The limit is ${limit}. ${advice}`,
+  ],
   server_error: [500, SAVE_FAILED_MESSAGE],
   database_away: [
     503,
@@ -77,9 +80,9 @@ export class Refusal extends Error {
   }
 }
 
-export function refusal(code, detail) {
+export function refusal(code, ...details) {
   const [status, text] = REFUSALS[code];
-  const message = typeof text === "function" ? text(detail) : text;
+  const message = typeof text === "function" ? text(...details) : text;
   return new Refusal({ status, code, message });
 }
 

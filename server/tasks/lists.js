@@ -1,0 +1,79 @@
+import { isOnAgenda, viewTask } from "../../rules/taskView.js";
+import { query, queryOne } from "../database/sql.js";
+import { ROWS_TO_READ, readDay, readSeq, toPage } from "../http/paging.js";
+import { readSpace } from "../spaces/access.js";
+import { readTask, taskColumns } from "./store.js";
+
+export async function showTask(context, id) {
+  const { task, space } = await readTask(context, id);
+  return viewTask(task, space.today);
+}
+
+export async function listTasks(context, spaceKey) {
+  const { id: spaceId, today, month } = await readSpace(context, spaceKey);
+  const tasks = await query(
+    context,
+    `SELECT ${taskColumns(context)} FROM tasks t
+     WHERE "spaceId" = $spaceId AND (status = 'open' OR (status = 'done' AND "doneOn" >= $today))
+     ORDER BY seq`,
+    { spaceId, today },
+  );
+  const total = await queryOne(
+    context,
+    `SELECT stars FROM monthly_totals WHERE "spaceId" = $spaceId AND month = $month AND "userId" = $userId`,
+    { spaceId, month, userId: context.user.id },
+  );
+  return {
+    today,
+    monthStars: total?.stars ?? 0,
+    tasks: tasks.map((task) => viewTask(task, today)),
+  };
+}
+
+export function readCompletedCursor(text) {
+  const [day, seq] = [readDay(text.slice(0, 10)), readSeq(text.slice(11))];
+  return day && seq && { day, seq };
+}
+
+export async function listCompletedTasks(context, spaceKey, cursor) {
+  const { id: spaceId, today } = await readSpace(context, spaceKey);
+  const rows = await query(
+    context,
+    `SELECT ${taskColumns(context)}, c.seq FROM tasks t
+     JOIN completions c ON c."taskId" = t.id AND c.day = t."doneOn" AND NOT c.undone
+     WHERE t."spaceId" = $spaceId AND t.status = 'done' AND t."doneOn" < $today
+       AND t."doneOn" <= $day AND (t."doneOn" < $day OR c.seq < $seq)
+     ORDER BY t."doneOn" DESC, c.seq DESC LIMIT ${ROWS_TO_READ}`,
+    { spaceId, today, day: today, seq: 0, ...cursor },
+  );
+  const { page, nextCursor } = toPage(
+    rows,
+    (row) => `${row.doneOn}.${row.seq}`,
+  );
+  return { tasks: page.map((task) => viewTask(task, today)), nextCursor };
+}
+
+// The query only narrows the search: the rules say what is on the agenda.
+export async function findAgenda(context, spaces) {
+  const userId = context.user.id;
+  const candidates = await query(
+    context,
+    `SELECT ${taskColumns(context)}, space.today
+     FROM unnest($ids::uuid[], $todays::date[]) WITH ORDINALITY AS space (id, today, position)
+     CROSS JOIN LATERAL (
+       SELECT * FROM tasks WHERE "spaceId" = space.id AND status = 'open'
+       UNION ALL
+       SELECT * FROM tasks WHERE "spaceId" = space.id AND status = 'done' AND "doneOn" >= space.today
+     ) t
+     WHERE t."assigneeId" = $userId OR t.rotation -> 'memberIds' ? $userId::text
+     ORDER BY space.position, t.seq`,
+    {
+      ids: spaces.map(({ id }) => id),
+      todays: spaces.map(({ today }) => today),
+      userId,
+    },
+  );
+  return candidates
+    .map((task) => viewTask(task, task.today))
+    .filter((task) => isOnAgenda(task, userId));
+}
