@@ -1,0 +1,43 @@
+export const BRAND_GOLD = "#E9A820";
+
+// Gold always means stars. `line` only decorates; `outline` marks a control, so it keeps 3:1.
+export const palettes = {
+  light: {
+    scheme: "light",
+    page: "#F7F6F3",
+    card: "#FFFFFF",
+    well: "#EDEBE6",
+    line: "#E0DDD6",
+    outline: "#87847C",
+    ink: "#1A1917",
+    inkSoft: "#64615A",
+    onInk: "#FFFFFF",
+    gold: "#BC7F06",
+    goldBright: BRAND_GOLD,
+    goldInk: "#835800",
+    goldWash: "#FBF0D5",
+    alert: "#B3302B",
+    alertWash: "#FBEBE9",
+    scrim: "rgba(26, 25, 23, 0.45)",
+    onAvatar: "#FFFFFF",
+  },
+  dark: {
+    scheme: "dark",
+    page: "#111110",
+    card: "#1D1C1A",
+    well: "#2A2926",
+    line: "#33322E",
+    outline: "#7D7A73",
+    ink: "#F4F2ED",
+    inkSoft: "#A9A59C",
+    onInk: "#111110",
+    gold: BRAND_GOLD,
+    goldBright: "#F7CE68",
+    goldInk: "#F0BC4F",
+    goldWash: "#32290F",
+    alert: "#F29089",
+    alertWash: "#371D1B",
+    scrim: "rgba(0, 0, 0, 0.7)",
+    onAvatar: "#FFFFFF",
+  },
+};

@@ -1,0 +1,1 @@
+export const durations = { brief: 120, sheet: 220, flight: 300 };
