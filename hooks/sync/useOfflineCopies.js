@@ -1,0 +1,45 @@
+import { useEffect } from "react";
+import { useAccount } from "../../context/account";
+import { PERSONAL } from "../../rules/spaces";
+import { pause } from "../../services/pause";
+import { useSpacesQuery } from "../useSpaces";
+
+const QUIET_MS = 600;
+const BETWEEN_SPACES_MS = 150;
+
+// Keeps every space's list on the device, so that switching draws at once and works offline.
+// It goes one space at a time, after the screen in front has had its turn.
+export function useOfflineCopies() {
+  const { queries, queryClient } = useAccount();
+  const { data, dataUpdatedAt } = useSpacesQuery();
+
+  useEffect(() => {
+    if (!data) return undefined;
+    let stopped = false;
+    const isMissing = ({ queryKey }) => {
+      const state = queryClient.getQueryState(queryKey);
+      return !state?.data || state.isInvalidated;
+    };
+
+    async function copyEach() {
+      await pause(QUIET_MS);
+      for (const { id } of data.spaces) {
+        if (stopped) return;
+        const wanted = [
+          queries.tasks(id),
+          id === PERSONAL ? queries.agenda() : queries.group(id),
+        ].filter(isMissing);
+        if (wanted.length === 0) continue;
+        await Promise.all(
+          wanted.map((query) => queryClient.prefetchQuery(query)),
+        );
+        await pause(BETWEEN_SPACES_MS);
+      }
+    }
+
+    copyEach();
+    return () => {
+      stopped = true;
+    };
+  }, [data, dataUpdatedAt, queries, queryClient]);
+}

@@ -1,0 +1,68 @@
+import { ImpactFeedbackStyle, impactAsync } from "expo-haptics";
+import { useAccount } from "../context/account";
+import { refusal } from "../rules/refusals";
+import { counted } from "../rules/wording/numbers";
+import { announce } from "../services/announce";
+import { hasNetwork } from "../services/network";
+import { newId } from "../services/random";
+import { showToast } from "../services/toasts";
+import { performWrite, toastFailure } from "../services/writes";
+import {
+  markTickPending,
+  settleTick,
+  usePendingTicks,
+} from "../storage/pendingTicks";
+
+function nextFrame() {
+  return new Promise((resolve) =>
+    requestAnimationFrame(() => setTimeout(resolve)),
+  );
+}
+
+// `onEarn` is called when a press earns stars, as soon as the tick has painted.
+export function useTick(task, onEarn) {
+  const { api, storeTask, userId } = useAccount();
+  const pending = usePendingTicks((ticks) => ticks[task.id]);
+  const isPending = pending !== undefined;
+
+  async function send(done, request) {
+    markTickPending(task.id, done);
+    // The row paints before any work is spent on the request.
+    await nextFrame();
+    const { answer, failure } = await performWrite(request);
+    if (failure) {
+      toastFailure(failure, () => send(done, request));
+    } else {
+      if (answer.task) storeTask(answer.task, { ticked: true });
+      announce(
+        done
+          ? `Completed ${task.title}. You earned ${counted(answer.stars, "star")}.`
+          : `Undid ${task.title}.`,
+      );
+      // The lists tell their rows a moment later, and the tick must not flicker in between.
+      await nextFrame();
+    }
+    settleTick(task.id);
+  }
+
+  async function complete() {
+    const id = newId();
+    send(true, () => api.completeTask(task.id, { id }));
+    await nextFrame();
+    if (!(await hasNetwork())) return;
+    impactAsync(ImpactFeedbackStyle.Medium);
+    onEarn();
+  }
+
+  function toggle() {
+    if (isPending) return;
+    const { completion, canComplete } = task;
+    if (completion?.userId === userId)
+      send(false, () => api.undoCompletion(completion.id));
+    else if (completion) showToast(refusal("not_your_completion").message);
+    else if (canComplete) complete();
+    else showToast(refusal("not_due").message);
+  }
+
+  return { isDone: pending ?? Boolean(task.completion), isPending, toggle };
+}

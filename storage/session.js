@@ -1,0 +1,30 @@
+import { clearOfflineCache } from "./deviceStorage";
+import { createDeviceStore } from "./deviceStore";
+import { closeOverlay } from "./overlay";
+import { resetAccountPreferences } from "./preferences";
+
+// `reportedZone` is the device's timezone as the server last heard it from this device.
+const SIGNED_OUT = { token: null, user: null, reportedZone: null };
+
+export const useSession = createDeviceStore("session", SIGNED_OUT);
+
+export function isCurrentSession(token) {
+  return useSession.getState().token === token;
+}
+
+export function beginSession(session) {
+  useSession.setState(session);
+}
+
+export function updateSession(token, changes) {
+  if (isCurrentSession(token)) useSession.setState(changes);
+}
+
+export function endSession() {
+  closeOverlay();
+  return Promise.all([
+    useSession.setState(SIGNED_OUT),
+    resetAccountPreferences(),
+    clearOfflineCache(),
+  ]);
+}
