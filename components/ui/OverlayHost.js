@@ -1,0 +1,84 @@
+import { usePathname } from "expo-router";
+import { Fragment, useEffect, useRef } from "react";
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  StyleSheet,
+} from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { themedStyles } from "../../context/palette";
+import { closeOverlay, useOverlay } from "../../storage/overlay";
+import { Text } from "./Text";
+
+const TITLE_ID = "overlay-title";
+
+// Names the overlay, and takes the focus when one overlay gives way to the next.
+export function OverlayTitle(props) {
+  const title = useRef(null);
+  useEffect(() => {
+    // A frame later, once the modal has noted where to give the focus back.
+    const frame = requestAnimationFrame(() =>
+      title.current?.focus?.({ preventScroll: true }),
+    );
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return (
+    <Text
+      ref={title}
+      id={TITLE_ID}
+      tabIndex={-1}
+      kind="lead"
+      heading={2}
+      {...props}
+    />
+  );
+}
+
+export function Scrim({ onPress }) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      testID="scrim"
+      onPress={onPress}
+      style={[StyleSheet.absoluteFill, styles.scrim]}
+    />
+  );
+}
+
+// The modal holds the focus, and answers to Escape and Android's back button.
+export function OverlayHost() {
+  const styles = useStyles();
+  const { content, serial } = useOverlay();
+  const pathname = usePathname();
+  useEffect(() => closeOverlay, [pathname]);
+
+  if (!content) return null;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-labelledby={TITLE_ID}
+      onRequestClose={closeOverlay}
+      onShow={Keyboard.dismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <GestureHandlerRootView
+          onAccessibilityEscape={closeOverlay}
+          style={styles.fill}
+        >
+          <Fragment key={serial}>{content}</Fragment>
+        </GestureHandlerRootView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  fill: { flex: 1 },
+  scrim: { backgroundColor: palette.scrim, cursor: "auto" },
+}));
