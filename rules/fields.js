@@ -63,7 +63,9 @@ function matching(pattern, message, clean = (value) => value.trim()) {
   );
 }
 
-export const id = matching(v.UUID_REGEX, "The id must be a UUID.", (value) =>
+// Of any version, as PostgreSQL takes them all.
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
+export const id = matching(UUID, "The id must be a UUID.", (value) =>
   value.toLowerCase(),
 );
 

@@ -19,7 +19,7 @@ export async function startServer({
 }) {
   await migrate(settings.databaseUrl);
   const sequelize = connect(settings.databaseUrl);
-  const feed = startChangeFeed({ settings, sequelize, clock, logger });
+  const feed = startChangeFeed({ settings, clock, logger });
   const services = {
     settings,
     clock,

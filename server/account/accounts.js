@@ -13,12 +13,10 @@ export async function findOrCreateAccount(
   const existing = await models.User.findOne({ where: { email }, transaction });
   if (existing) return existing;
   const avatarColor = AVATAR_COLORS[randomInt(AVATAR_COLORS.length)];
-  const user = await models.User.create(
+  return models.User.create(
     { email, timezone, avatarColor, createdAt: clock.now() },
     { transaction },
   );
-  await models.Space.create({ id: user.id }, { transaction });
-  return user;
 }
 
 export function deleteAccount(context) {

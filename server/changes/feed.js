@@ -1,18 +1,16 @@
 import { EventEmitter } from "node:events";
 import { millisecondsInMinute } from "date-fns/constants";
-import { startListener } from "./listener.js";
-import { createPublisher } from "./publisher.js";
+import { openChannel } from "./channel.js";
 
 const CLOCK_CHECK_MS = 250;
 
 // Tells waiting polls, in every process, when to look again.
-export function startChangeFeed({ settings, sequelize, clock, logger }) {
+export function startChangeFeed({ settings, clock, logger }) {
   const events = new EventEmitter().setMaxListeners(0);
-  const publisher = createPublisher({ sequelize, logger });
-  const stopListener = startListener({
+  const channel = openChannel({
     databaseUrl: settings.databaseUrl,
     logger,
-    onPayload: (spaceId) => events.emit(`space ${spaceId}`),
+    onSpace: (spaceId) => events.emit(`space ${spaceId}`),
     onListening: () => events.emit("gap"),
   });
 
@@ -26,7 +24,7 @@ export function startChangeFeed({ settings, sequelize, clock, logger }) {
   let released = false;
 
   return {
-    publish: publisher.publish,
+    publish: channel.publish,
 
     // `onHint`: one of the spaces may have changed. `onMinute`: it may be midnight somewhere.
     // `onRelease`: the server is stopping. Answers a function that ends the watch.
@@ -51,7 +49,7 @@ export function startChangeFeed({ settings, sequelize, clock, logger }) {
 
     async close() {
       clearInterval(clockCheck);
-      await Promise.all([publisher.finish(), stopListener()]);
+      await channel.close();
     },
   };
 }

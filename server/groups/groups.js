@@ -3,6 +3,7 @@ import { refusal } from "../../rules/refusals.js";
 import { todayIn } from "../../rules/zones.js";
 import { runCommand, runOnce } from "../database/command.js";
 import {
+  findMyGroup,
   readGroup,
   withCalendar,
   writeGroupAsAdmin,
@@ -41,21 +42,20 @@ async function insertGroup(command, input) {
     openMonth: month,
     reviewedOn: today,
   };
-  await models.Space.create({ id: group.id }, { transaction });
   await models.Group.create(group, { transaction });
   await enrol(command, { id: group.id, now, month }, "admin");
   return describeGroup(command, group);
 }
 
+async function findEarlierGroup(context, id) {
+  const group = await findMyGroup(context, id);
+  return group?.createdBy === context.user.id && describeGroup(context, group);
+}
+
 export function createGroup(context, input) {
-  const { models, user } = context;
   return runOnce(
     () => runWithNewCode(context, (command) => insertGroup(command, input)),
-    async () => {
-      const where = { id: input.id, createdBy: user.id };
-      const madeEarlier = await models.Group.count({ where });
-      return madeEarlier && showGroup(context, input.id);
-    },
+    () => findEarlierGroup(context, input.id),
   );
 }
 

@@ -37,14 +37,19 @@ export async function listMyGroups(context) {
   return groups.map((group) => withCalendar(group, context));
 }
 
-// An outsider gets the same answer as for a group that does not exist.
-export async function readGroup(context, groupId) {
+export async function findMyGroup(context, groupId) {
   const group = await queryOne(context, `${MY_GROUPS} AND g.id = $groupId`, {
     userId: context.user.id,
     groupId,
   });
+  return group && withCalendar(group, context);
+}
+
+// An outsider gets the same answer as for a group that does not exist.
+export async function readGroup(context, groupId) {
+  const group = await findMyGroup(context, groupId);
   if (!group) throw refusal("not_found");
-  return withCalendar(group, context);
+  return group;
 }
 
 // `key` is "personal" or a group's id.

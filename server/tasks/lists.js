@@ -2,30 +2,31 @@ import { isOnAgenda, viewTask } from "../../rules/taskView.js";
 import { query, queryOne } from "../database/sql.js";
 import { ROWS_TO_READ, readDay, readSeq, toPage } from "../http/paging.js";
 import { readSpace } from "../spaces/access.js";
-import { readTask, taskColumns } from "./store.js";
+import { TASK_COLUMNS, readTask } from "./store.js";
 
 export async function showTask(context, id) {
   const { task, space } = await readTask(context, id);
   return viewTask(task, space.today);
 }
 
+// The tasks come as one JSON value, which parses several times quicker than their rows.
 export async function listTasks(context, spaceKey) {
   const { id: spaceId, today, month } = await readSpace(context, spaceKey);
-  const tasks = await query(
+  const { tasks, monthStars } = await queryOne(
     context,
-    `SELECT ${taskColumns(context)} FROM tasks t
-     WHERE "spaceId" = $spaceId AND (status = 'open' OR (status = 'done' AND "doneOn" >= $today))
-     ORDER BY seq`,
-    { spaceId, today },
-  );
-  const total = await queryOne(
-    context,
-    `SELECT stars FROM monthly_totals WHERE "spaceId" = $spaceId AND month = $month AND "userId" = $userId`,
-    { spaceId, month, userId: context.user.id },
+    `SELECT coalesce(json_agg(task), '[]') AS tasks, coalesce((
+       SELECT stars FROM monthly_totals WHERE "spaceId" = $spaceId AND month = $month AND "userId" = $userId
+     ), 0) AS "monthStars"
+     FROM (
+       SELECT ${TASK_COLUMNS} FROM tasks t
+       WHERE "spaceId" = $spaceId AND (status = 'open' OR (status = 'done' AND "doneOn" >= $today))
+       ORDER BY seq
+     ) task`,
+    { spaceId, today, month, userId: context.user.id },
   );
   return {
     today,
-    monthStars: total?.stars ?? 0,
+    monthStars,
     tasks: tasks.map((task) => viewTask(task, today)),
   };
 }
@@ -39,7 +40,7 @@ export async function listCompletedTasks(context, spaceKey, cursor) {
   const { id: spaceId, today } = await readSpace(context, spaceKey);
   const rows = await query(
     context,
-    `SELECT ${taskColumns(context)}, c.seq FROM tasks t
+    `SELECT ${TASK_COLUMNS}, c.seq FROM tasks t
      JOIN completions c ON c."taskId" = t.id AND c.day = t."doneOn" AND NOT c.undone
      WHERE t."spaceId" = $spaceId AND t.status = 'done' AND t."doneOn" < $today
        AND t."doneOn" <= $day AND (t."doneOn" < $day OR c.seq < $seq)
@@ -58,7 +59,7 @@ export async function findAgenda(context, spaces) {
   const userId = context.user.id;
   const candidates = await query(
     context,
-    `SELECT ${taskColumns(context)}, space.today
+    `SELECT ${TASK_COLUMNS}, space.today
      FROM unnest($ids::uuid[], $todays::date[]) WITH ORDINALITY AS space (id, today, position)
      CROSS JOIN LATERAL (
        SELECT * FROM tasks WHERE "spaceId" = space.id AND status = 'open'

@@ -1,16 +1,21 @@
 import { refusal } from "../../rules/refusals.js";
 import { checkRoomForTasks } from "../../rules/taskChanges.js";
-import { columnList, query, queryOne } from "../database/sql.js";
+import { query, queryOne } from "../database/sql.js";
 import { readSpaceOfTask } from "../spaces/access.js";
 import { reviseSpaceOfTask } from "../spaces/locks.js";
 
-// The columns of the record that the rules work on, for tasks selected as `t`.
-export function taskColumns({ models }) {
-  return columnList(Object.keys(models.Task.getAttributes()), "t");
-}
+const ISO_FORMAT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
+
+// The record that the rules work on, for tasks selected as `t`. Sequelize keeps connections in UTC.
+export const TASK_COLUMNS = `
+  t.id, t."groupId", t."ownerId", t."assigneeId", t.title, t.notes, t.stars, t."dueDate", t.repeat,
+  t."repeatDays", t.rotation, t.status, t."habitTemplateId", t."createdOn", t."scheduledOn",
+  t."doneOn", t.handovers, t."recentCompletions", t."lastDoneOn",
+  to_char(t."createdAt", ${ISO_FORMAT}) AS "createdAt",
+  to_char(t."updatedAt", ${ISO_FORMAT}) AS "updatedAt"`;
 
 export function findTask(context, id) {
-  const sql = `SELECT ${taskColumns(context)} FROM tasks t WHERE id = $id`;
+  const sql = `SELECT ${TASK_COLUMNS} FROM tasks t WHERE id = $id`;
   return queryOne(context, sql, { id });
 }
 
@@ -35,7 +40,7 @@ export async function writeTask(command, id) {
 export function findTasksInvolving(context, groupIds, userId) {
   return query(
     context,
-    `SELECT ${taskColumns(context)} FROM tasks t
+    `SELECT ${TASK_COLUMNS} FROM tasks t
      WHERE "spaceId" = ANY ($groupIds) AND status = 'open'
        AND ("assigneeId" = $userId OR rotation -> 'memberIds' ? $userId::text)
      ORDER BY seq`,

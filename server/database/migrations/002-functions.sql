@@ -1,3 +1,12 @@
+CREATE FUNCTION open_space() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO spaces (id) VALUES (NEW.id);
+  RETURN NEW;
+END $$;
+
+CREATE TRIGGER open_personal_space BEFORE INSERT ON users FOR EACH ROW EXECUTE FUNCTION open_space();
+CREATE TRIGGER open_group_space BEFORE INSERT ON groups FOR EACH ROW EXECUTE FUNCTION open_space();
+
 -- Totals move in the same statement as their completion, so they always equal its sum.
 CREATE FUNCTION count_completion() RETURNS trigger LANGUAGE plpgsql AS $$
 DECLARE
