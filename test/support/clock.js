@@ -12,6 +12,9 @@ export function createClock(start = START) {
     set(moment) {
       time = new Date(moment).getTime();
     },
+    setDay(day) {
+      time = new Date(`${day}T12:00:00Z`).getTime();
+    },
     // Takes elapsed time, such as { days: 1, hours: 2 }.
     advance(duration) {
       time += milliseconds(duration);

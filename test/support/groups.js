@@ -42,3 +42,7 @@ export function leave(person, group) {
 export function promote(admin, group, person) {
   return admin.updateMember(group.id, person.id, { role: "admin" });
 }
+
+export function demote(admin, group, person) {
+  return admin.updateMember(group.id, person.id, { role: "member" });
+}

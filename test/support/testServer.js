@@ -67,6 +67,7 @@ export async function startTestServer(options = {}) {
       return running.sequelize;
     },
     sweep: () => running.sweep(),
+    forgetRates: () => running.sequelize.query("DELETE FROM rate_limits"),
     // Comes back on the same port and database, so that clients made earlier still work.
     async restart() {
       await running.close();
