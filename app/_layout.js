@@ -10,6 +10,9 @@ export const unstable_settings = {
   screenErrorBoundary: CrashScreen,
 };
 
+// On iOS only the edge swipes back, since a swipe across a row completes it.
+const SCREENS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function ErrorBoundary(props) {
   return (
     <PaletteProvider>
@@ -23,7 +26,7 @@ export default function AppLayout() {
     <PaletteProvider>
       <AppFrame>
         <SessionGate>
-          <Stack screenOptions={{ headerShown: false }} />
+          <Stack screenOptions={SCREENS} />
         </SessionGate>
       </AppFrame>
     </PaletteProvider>

@@ -29,6 +29,10 @@
       :focus-visible {
         outline-offset: -2px;
       }
+      input:focus-visible,
+      textarea:focus-visible {
+        outline: 2px solid;
+      }
       [tabindex="-1"]:focus-visible {
         outline: none;
       }

@@ -2,11 +2,13 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo } from "react";
-import { KeyboardAvoidingView, Platform } from "react-native";
+import { Platform } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles, usePalette } from "../../context/palette";
 import { StarFlights } from "../tasks/StarFlights";
+import { Down } from "../ui/Flow";
+import { KeyboardClearance } from "../ui/KeyboardClearance";
 import { ToastHost } from "../ui/ToastHost";
 import { OfflineBanner } from "./OfflineBanner";
 
@@ -27,19 +29,21 @@ export function AppFrame({ children }) {
   return (
     <GestureHandlerRootView style={styles.frame}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      <KeyboardAvoidingView
+      <KeyboardClearance
         testID="app-frame"
-        behavior="padding"
+
         style={[
           styles.frame,
           { paddingTop: top, paddingLeft: left, paddingRight: right },
         ]}
       >
         <OfflineBanner />
-        <ThemeProvider value={navigatorTheme}>{children}</ThemeProvider>
-      </KeyboardAvoidingView>
+        <Down grow>
+          <ThemeProvider value={navigatorTheme}>{children}</ThemeProvider>
+          <ToastHost />
+        </Down>
+      </KeyboardClearance>
       <StarFlights />
-      <ToastHost />
     </GestureHandlerRootView>
   );
 }

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { useAndroidBack } from "../../hooks/useAndroidBack";
 import { useCodeForm, useEmailForm } from "../../hooks/useSignIn";
 import { CODE_LENGTH } from "../../rules/codes";
 import { SIGN_IN_CODE_MINUTES } from "../../rules/limits";
@@ -55,6 +56,7 @@ function EmailStep(props) {
 
 function CodeStep({ email, onChangeEmail }) {
   const { form, resend, submitWhenWhole } = useCodeForm(email);
+  useAndroidBack(onChangeEmail);
   return (
     <WelcomePage
       title="Check your email"

@@ -1,15 +1,10 @@
 import { usePathname } from "expo-router";
 import { Fragment, useEffect, useRef } from "react";
-import {
-  Keyboard,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  StyleSheet,
-} from "react-native";
+import { Keyboard, Modal, Pressable, StyleSheet } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { themedStyles } from "../../context/palette";
 import { closeOverlay, useOverlay } from "../../storage/overlay";
+import { KeyboardClearance } from "./KeyboardClearance";
 import { Text } from "./Text";
 
 const TITLE_ID = "overlay-title";
@@ -66,14 +61,14 @@ export function OverlayHost() {
       onRequestClose={closeOverlay}
       onShow={Keyboard.dismiss}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardClearance style={styles.fill}>
         <GestureHandlerRootView
           onAccessibilityEscape={closeOverlay}
           style={styles.fill}
         >
           <Fragment key={serial}>{content}</Fragment>
         </GestureHandlerRootView>
-      </KeyboardAvoidingView>
+      </KeyboardClearance>
     </Modal>
   );
 }

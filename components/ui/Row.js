@@ -50,8 +50,8 @@ export function ChoiceRow({ chosen, trailing, ...rest }) {
       aria-checked={chosen}
       trailing={
         <>
-          {trailing}
           {chosen && <Icon name="check" weight={2.5} />}
+          {trailing}
         </>
       }
       {...rest}

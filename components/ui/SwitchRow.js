@@ -1,31 +1,16 @@
-import { Switch } from "react-native";
-import { usePalette } from "../../context/palette";
 import { Row } from "./Row";
+import { SwitchLook } from "./SwitchLook";
 
-// The whole row is a target for fingers; the switch alone is one for keyboards and screen readers.
+// The whole row is the control.
 export function SwitchRow({ title, caption, value, onChange }) {
-  const palette = usePalette();
   return (
     <Row
+      role="switch"
+      aria-checked={value}
       title={title}
       caption={caption}
-      role="none"
-      accessible={false}
-      tabIndex={-1}
-      onPress={(event) =>
-        event?.target?.type === "checkbox" || onChange(!value)
-      }
-      trailing={
-        <Switch
-          aria-label={title}
-          value={value}
-          onValueChange={onChange}
-          thumbColor={palette.card}
-          activeThumbColor={palette.card}
-          ios_backgroundColor={palette.outline}
-          trackColor={{ false: palette.outline, true: palette.ink }}
-        />
-      }
+      trailing={<SwitchLook on={value} />}
+      onPress={() => onChange(!value)}
     />
   );
 }

@@ -48,6 +48,7 @@ export function ToastHost() {
       config={KINDS}
       type="message"
       position="bottom"
+      avoidKeyboard={false}
       bottomOffset={insets.bottom + TAB_BAR_HEIGHT + step(6)}
     />
   );

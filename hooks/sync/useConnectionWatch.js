@@ -15,7 +15,6 @@ export function useConnectionWatch() {
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
 
-  // One listener for the app's whole life: iOS cannot restart its monitor once the last one is removed.
   useEffect(() => watchNetwork(setHasNetwork), []);
 
   useEffect(() => {

@@ -51,8 +51,8 @@ export function doneLabel({ completion, assigneeId }, { myId, find }) {
 export function taskCaption(task, today, people) {
   return dotted(
     task.completion ? doneLabel(task, people) : dueLabel(task, today),
-    task.repeat !== "none" && repeatLabel(task),
     task.rotation && turnLabel(task, people),
+    task.repeat !== "none" && repeatLabel(task),
   );
 }
 

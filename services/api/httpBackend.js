@@ -3,8 +3,12 @@ import { REQUEST_TIMEOUT_MS } from "../../rules/limits.js";
 import { Refusal, refusal } from "../../rules/refusals.js";
 import { createEndpoints } from "./endpoints.js";
 
-function toRefusal({ response, code }) {
-  if (!response) return refusal(code === "ETIMEDOUT" ? "timeout" : "offline");
+function toRefusal({ response, code }, elapsedMs) {
+  // Android reports a timeout as a network error.
+  const timedOut = code === "ETIMEDOUT" || elapsedMs >= REQUEST_TIMEOUT_MS;
+  if (!response) return refusal(timedOut ? "timeout" : "offline");
+  // Something other than our server answered, such as a Wi-Fi portal.
+  if (response.status < 400) return refusal("offline");
   const { status, data } = response;
   // A proxy's error page has a status, but none of our fields.
   const { message } = refusal("server_error");
@@ -24,6 +28,7 @@ export function createHttpBackend({ serverUrl, onFailure }) {
   function clientFor(token) {
     return createEndpoints(
       async (method, route, { path, query, body, signal }) => {
+        const startedAt = Date.now();
         try {
           const { data } = await http.request({
             method,
@@ -38,7 +43,7 @@ export function createHttpBackend({ serverUrl, onFailure }) {
           return data || null;
         } catch (error) {
           if (isCancel(error)) throw error;
-          const refused = toRefusal(error);
+          const refused = toRefusal(error, Date.now() - startedAt);
           onFailure?.({ method, route, status: refused.status });
           throw refused;
         }
