@@ -1,6 +1,7 @@
 // Redraws the PNGs in assets/ from assets/mark.svg: node dev/drawIcons.js
 import { readFile } from "node:fs/promises";
 import { chromium } from "@playwright/test";
+import { chromiumOptions } from "../test/support/chromium.js";
 
 const DARK = "#111110";
 const LIGHT = "#F7F6F3";
@@ -16,9 +17,7 @@ const ICONS = {
 };
 
 const mark = await readFile("assets/mark.svg", "utf8");
-const browser = await chromium.launch({
-  executablePath: process.env.CHROMIUM_PATH ?? "/usr/bin/chromium",
-});
+const browser = await chromium.launch(chromiumOptions);
 
 for (const [name, icon] of Object.entries(ICONS)) {
   const { size = 1024, share = 1, radius = 0 } = icon;
