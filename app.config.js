@@ -12,7 +12,7 @@ const FIREBASE_PLUGINS = [
 ];
 
 // Expo fills `config.version` in from package.json.
-export default function appConfig({ config, assets = "./assets" }) {
+export default function appConfig({ config }) {
   return {
     name: "Hearthstar",
     slug: "hearthstar",
@@ -20,7 +20,7 @@ export default function appConfig({ config, assets = "./assets" }) {
     scheme: "hearthstar",
     platforms: ["ios", "android", "web"],
     userInterfaceStyle: "automatic",
-    icon: `${assets}/icon.png`,
+    icon: "./assets/icon.png",
     ios: {
       bundleIdentifier: APP_ID,
       supportsTablet: true,
@@ -33,24 +33,24 @@ export default function appConfig({ config, assets = "./assets" }) {
       // A backup would carry the session token off the phone.
       allowBackup: false,
       adaptiveIcon: {
-        foregroundImage: `${assets}/adaptive-icon.png`,
-        monochromeImage: `${assets}/adaptive-icon-monochrome.png`,
+        foregroundImage: "./assets/adaptive-icon.png",
+        monochromeImage: "./assets/adaptive-icon-monochrome.png",
         backgroundColor: DARK_GROUND,
       },
     },
-    web: { output: "single", favicon: `${assets}/favicon.png` },
+    web: { output: "single", favicon: "./assets/favicon.png" },
     plugins: [
-      "expo-router",
+      ["expo-router", { sitemap: false }],
       "expo-localization",
       "@react-native-community/datetimepicker",
       [
         "expo-splash-screen",
         {
-          image: `${assets}/splash-light.png`,
+          image: "./assets/splash-light.png",
           imageWidth: 140,
           backgroundColor: LIGHT_GROUND,
           dark: {
-            image: `${assets}/splash-dark.png`,
+            image: "./assets/splash-dark.png",
             backgroundColor: DARK_GROUND,
           },
         },

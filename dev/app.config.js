@@ -3,4 +3,5 @@ import appConfig from "../app.config.js";
 
 const config = JSON.parse(readFileSync("package.json", "utf8"));
 
-export default appConfig({ config, assets: "../assets" });
+// Expo serves files only from inside its project, so assets/ and public/ are linked here.
+export default appConfig({ config });
