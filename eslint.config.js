@@ -2,6 +2,7 @@ import js from "@eslint/js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import expo from "eslint-config-expo/flat.js";
 import globals from "globals";
+import { hermesRules } from "./eslint.hermes.js";
 
 // Each folder, with the folders that it may import.
 const BASE = ["rules", "design", "constants"];
@@ -19,6 +20,8 @@ const LAYERS = {
 };
 const TOOLING = ["dev", "test", "bench", "scripts"];
 const FOLDERS = [...Object.keys(LAYERS), ...TOOLING];
+const ENTRIES = ["index.js", "startApp.js"];
+const APP_FOLDERS = Object.keys(LAYERS).filter((layer) => layer !== "server");
 
 const zones = Object.entries(LAYERS).map(([layer, allowed]) => ({
   target: layer,
@@ -46,7 +49,13 @@ export default defineConfig([
         {
           zones: [
             ...zones,
-            { target: ["index.js", "startApp.js"], from: TOOLING },
+            { target: ENTRIES, from: [...TOOLING, "server"] },
+            {
+              target: [...ENTRIES, ...APP_FOLDERS],
+              from: "rules/zones.js",
+              message:
+                "Hermes has refused valid zones, so only the server works in them.",
+            },
           ],
         },
       ],
@@ -55,6 +64,11 @@ export default defineConfig([
   {
     files: ["{server,dev,test,bench,scripts}/**", "*.config.{js,cjs}"],
     languageOptions: { globals: globals.node },
+  },
+  {
+    files: [...ENTRIES, `{${APP_FOLDERS}}/**/*.js`],
+    ignores: ["**/*.web.js"],
+    rules: hermesRules,
   },
   { files: ["test/screens/**"], languageOptions: { globals: globals.jest } },
 ]);
