@@ -82,18 +82,25 @@ async function untilAnswering(url, signal) {
   }
 }
 
-try {
-  await requireFreePort("PORT", PORT);
-  await requireFreePort("APP_PORT", APP_PORT);
+async function run() {
   const stopping = new AbortController();
-  startProcesses(await prepareDatabase(), stopping);
+  const { signal } = stopping;
+  // Caught from the start, so that Ctrl-C never leaves half a demo in the database.
   for (const name of ["SIGINT", "SIGTERM", "SIGHUP"]) {
     process.on(name, () => stopping.abort());
   }
-  await untilAnswering(`http://localhost:${PORT}/api/health`, stopping.signal);
-  await untilAnswering(`http://localhost:${APP_PORT}`, stopping.signal);
-  if (!stopping.signal.aborted) console.log(WELCOME);
-} catch (error) {
+  await requireFreePort("PORT", PORT);
+  await requireFreePort("APP_PORT", APP_PORT);
+  const databaseUrl = await prepareDatabase();
+  if (signal.aborted) return;
+
+  startProcesses(databaseUrl, stopping);
+  await untilAnswering(`http://localhost:${PORT}/api/health`, signal);
+  await untilAnswering(`http://localhost:${APP_PORT}`, signal);
+  if (!signal.aborted) console.log(WELCOME);
+}
+
+await run().catch((error) => {
   console.error(error.message);
   process.exitCode = 1;
-}
+});

@@ -26,7 +26,8 @@ async function inRounds(play) {
   await oneByOne(SIZES.races, async (round) => {
     await site.sql("DELETE FROM rate_limits");
     const headStart = ((round % 8) - 4) * 3;
-    await play(await makeGroup(ann, [ben, cat]), (one, other) =>
+    const group = await makeGroup(ann, [ben, cat]);
+    await play(group, (one, other) =>
       outcomesOf([
         sleep(Math.max(0, headStart)).then(one),
         sleep(Math.max(0, -headStart)).then(other),
@@ -34,7 +35,8 @@ async function inRounds(play) {
     );
     await assertTotalsMatchCompletions(site);
     const { spaces } = await ann.listSpaces();
-    for (const { id } of spaces.slice(2)) await ann.deleteGroup(id);
+    if (spaces.some(({ id }) => id === group.id))
+      await ann.deleteGroup(group.id);
   });
 }
 
