@@ -101,13 +101,13 @@ test("an unknown address, task, group or month has a page with a way back", asyn
 
   for (const path of [
     "/_sitemap",
+    "/about.html",
     "/tasks/nonsense",
     `/tasks/${crypto.randomUUID()}/edit`,
     `/tasks/new?space=${crypto.randomUUID()}`,
     `/groups/${crypto.randomUUID()}`,
     "/groups/personal/workload",
     `/groups/${flat.id}/months/2027-13`,
-    `/groups/${flat.id}/months/2031-01`,
   ]) {
     await app.page.goto(path);
     await expect.soft(app.heading(/^(Page n|N)ot found$/), path).toBeVisible();

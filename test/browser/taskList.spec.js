@@ -4,6 +4,12 @@ import { addTask, complete } from "../support/tasks.js";
 import { expect, test } from "./support/fixtures.js";
 import { scrollDownTo } from "./support/gestures.js";
 
+function addNumberedTasks(person, count) {
+  return oneByOne(count, (index) =>
+    addTask(person, PERSONAL, { title: `Task ${index + 1}` }),
+  );
+}
+
 test("tasks fall into Overdue, Today, a folded Upcoming and Completed", async ({
   open,
   server,
@@ -105,9 +111,7 @@ test("a long list draws few rows and scrolls to its end, also after a visit to a
   open,
   ann,
 }) => {
-  await oneByOne(150, (index) =>
-    addTask(ann, PERSONAL, { title: `Task ${index + 1}` }),
-  );
+  await addNumberedTasks(ann, 150);
   const app = await open(ann);
   await expect(app.row("Task 7")).toBeInViewport({ ratio: 1 });
   await app.openTask("Task 1");
@@ -122,4 +126,17 @@ test("a long list draws few rows and scrolls to its end, also after a visit to a
   await app.tab("Progress").click();
   await app.tab("Today").click();
   await expect(app.row("Task 150")).toBeInViewport();
+});
+
+test("a task saved at the end of a long list does not seem lost", async ({
+  open,
+  ann,
+}) => {
+  await addNumberedTasks(ann, 30);
+  const app = await open(ann);
+  await app.startTask("One more");
+  await app.save();
+
+  const confirmation = app.toast.filter({ hasText: /Saved|Added/ });
+  await expect(confirmation.or(app.row("One more")).last()).toBeInViewport();
 });
