@@ -7,8 +7,8 @@ import { formatISO } from "date-fns/formatISO";
 
 // Noon exists on every day, whatever the local clock changes do.
 export function dayToDate(day) {
-  const [year, month, date] = day.split("-");
-  return new Date(Number(year), month - 1, Number(date), 12);
+  const part = (from, to) => Number(day.slice(from, to));
+  return new Date(part(0, 4), part(5, 7) - 1, part(8, 10), 12);
 }
 
 export function dateToDay(date) {

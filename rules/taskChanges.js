@@ -27,6 +27,8 @@ export function checkRoomForTasks(openCount, added) {
 export function makeTasks({ everyone, ...input }, action, newId) {
   const { userId, now, today, group } = action;
   const blank = {
+    id: input.id,
+    title: input.title,
     ...TASK_DEFAULTS,
     groupId: group?.id ?? null,
     ownerId: userId,

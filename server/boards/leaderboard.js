@@ -1,5 +1,6 @@
 import { monthOf } from "../../rules/days.js";
 import { rankScores, sumStars } from "../../rules/ranking.js";
+import { refusal } from "../../rules/refusals.js";
 import { todayIn } from "../../rules/zones.js";
 import { PERSON_COLUMNS, presentPerson } from "../account/people.js";
 import { queryOne } from "../database/sql.js";
@@ -20,12 +21,12 @@ export async function groupBoard(context, group, month) {
      WHERE s.id = $groupId`,
     { groupId: group.id, month },
   );
-  const scores = (board.scores ?? []).map((score) => ({
-    ...presentPerson(score),
-    stars: score.stars,
-    completed: score.completed,
-    ranked: score.ranked,
-  }));
+  // The group may have been deleted since it was read.
+  if (!board?.scores) throw refusal("not_found");
+  const scores = board.scores.map((score) => {
+    const { stars, completed, ranked } = score;
+    return Object.assign(presentPerson(score), { stars, completed, ranked });
+  });
   return {
     month,
     firstMonth: group.firstMonth,

@@ -2,7 +2,7 @@ import { shiftMonth } from "../../rules/days.js";
 import { monthsBetween, sawMonthEnd } from "../../rules/months.js";
 import { monthEndNotice } from "../../rules/notices.js";
 import { runCommand } from "../database/command.js";
-import { query, updateRecords } from "../database/sql.js";
+import { query, updating, writeRecords } from "../database/sql.js";
 import { findMembersByGroup } from "../groups/members.js";
 import { storeNotices } from "../notices/delivery.js";
 import { listMyGroups } from "../spaces/access.js";
@@ -44,11 +44,8 @@ async function closeMonths(command, groups) {
      ON CONFLICT ("groupId", month) DO UPDATE SET "closedAt" = excluded."closedAt"`,
     { months: JSON.stringify(months), now: clock.now() },
   );
-  await updateRecords(
-    command,
-    models.Group,
-    groups.map(({ id, month }) => ({ id, openMonth: month })),
-  );
+  const opened = groups.map(({ id, month }) => ({ id, openMonth: month }));
+  await writeRecords(command, updating(models.Group, opened));
   const results = await setWinners(command, months);
   const lastMonths = new Map(
     groups.map(({ id, month }) => [id, shiftMonth(month, -1)]),

@@ -4,10 +4,14 @@ import { refusal } from "../../rules/refusals.js";
 import { viewCompletion, viewTask } from "../../rules/taskView.js";
 import { recountMonth } from "../boards/monthClose.js";
 import { runCommand, runOnce } from "../database/command.js";
-import { insertRecords, query } from "../database/sql.js";
+import { query } from "../database/sql.js";
 import { reviseSpaceOfTask } from "../spaces/locks.js";
 import { actionWithMembers, soloAction } from "../tasks/action.js";
-import { saveTaskChanges, withdrawHandover } from "../tasks/handovers.js";
+import {
+  saveCompletion,
+  saveTaskChanges,
+  withdrawHandover,
+} from "../tasks/handovers.js";
 import { readTaskEvenIfDeleted, writeTask } from "../tasks/store.js";
 
 function presentOutcome({ completion, task }, { today }) {
@@ -20,8 +24,7 @@ function presentOutcome({ completion, task }, { today }) {
 async function insertCompletion(command, taskId, completionId) {
   const { task, space } = await writeTask(command, taskId);
   const change = completeTask(task, completionId, soloAction(command, space));
-  await insertRecords(command, command.models.Completion, [change.completion]);
-  await saveTaskChanges(command, [change], { completionId });
+  await saveCompletion(command, change);
   return presentOutcome(change, space);
 }
 

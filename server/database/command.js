@@ -19,7 +19,7 @@ export async function runCommand(context, work, triesLeft = 2) {
   const pushes = [];
   try {
     const result = await context.sequelize.transaction((transaction) =>
-      work({ ...context, transaction, lockedSpaceIds, pushes }),
+      work({ transaction, lockedSpaceIds, pushes, ...context }),
     );
     context.feed.publish(lockedSpaceIds);
     pushes.forEach(context.sendPush);

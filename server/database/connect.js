@@ -22,6 +22,8 @@ export function connect(databaseUrl) {
     dialectOptions: {
       ...CONNECTION_OPTIONS,
       statement_timeout: CONNECTION_OPTIONS.query_timeout,
+      // Compiling a query takes far longer than running any of ours.
+      options: "-c jit=off",
       // Frees a space's lock when the process that held it has been cut off.
       idle_in_transaction_session_timeout: 5000,
     },

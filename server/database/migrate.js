@@ -29,7 +29,10 @@ const migrations = {
 
 // On a connection of its own, as a migration may outlast the timeouts that requests have.
 export async function migrate(databaseUrl) {
-  const sequelize = new Sequelize(databaseUrl, { logging: false });
+  const sequelize = new Sequelize(databaseUrl, {
+    logging: false,
+    dialectOptions: { connectionTimeoutMillis: 10_000 },
+  });
   try {
     await sequelize.transaction(async (transaction) => {
       const context = { sequelize, transaction };

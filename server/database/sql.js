@@ -2,7 +2,8 @@
 
 export async function query({ sequelize, transaction }, sql, bind) {
   const [rows] = await sequelize.query(sql, { bind, transaction });
-  return rows;
+  // The driver's own array lingers until a full garbage collection, and would keep the rows with it.
+  return rows.splice(0);
 }
 
 export async function queryOne(context, sql, bind) {
@@ -10,7 +11,7 @@ export async function queryOne(context, sql, bind) {
   return row;
 }
 
-export function columnList(names, table) {
+function columnList(names, table) {
   const prefix = table ? `${table}.` : "";
   return names.map((name) => `${prefix}"${name}"`).join(", ");
 }
@@ -22,32 +23,43 @@ export function lockNamed(context, name) {
   });
 }
 
-// These two write any number of plain records in one statement, without the cost of model instances.
-export async function insertRecords(context, { tableName }, records) {
-  if (records.length === 0) return;
-  const columns = columnList(Object.keys(records[0]));
-  await query(
-    context,
-    `INSERT INTO ${tableName} (${columns})
-     SELECT ${columns} FROM json_populate_recordset(NULL::${tableName}, $records)`,
-    { records: JSON.stringify(records) },
-  );
+function recordsIn(parameter, tableName) {
+  return `json_populate_recordset(NULL::${tableName}, ${parameter})`;
 }
 
-export async function updateRecords(context, model, records) {
-  if (records.length === 0) return;
-  const { tableName, primaryKeyAttributes: keys } = model;
-  const fields = Object.keys(records[0]).filter((name) => !keys.includes(name));
-  // The planner cannot count the records, so their first keys are listed to keep it on the index.
-  await query(
-    context,
-    `UPDATE ${tableName} stored SET (${columnList(fields)}) = ROW(${columnList(fields, "given")})
-     FROM json_populate_recordset(NULL::${tableName}, $records) given
-     WHERE (${columnList(keys, "stored")}) = (${columnList(keys, "given")})
-       AND stored."${keys[0]}" = ANY ($firstKeys)`,
-    {
-      records: JSON.stringify(records),
-      firstKeys: records.map((record) => record[keys[0]]),
-    },
-  );
+export function inserting({ tableName }, records) {
+  function toSql(bind) {
+    const columns = columnList(Object.keys(records[0]));
+    return `INSERT INTO ${tableName} (${columns})
+      SELECT ${columns} FROM ${recordsIn(bind(JSON.stringify(records)), tableName)}`;
+  }
+  return { records, toSql };
+}
+
+export function updating({ tableName, primaryKeyAttributes: keys }, records) {
+  function toSql(bind) {
+    const fields = Object.keys(records[0]).filter(
+      (name) => !keys.includes(name),
+    );
+    // The planner cannot count the records, so their first keys are listed to keep it on the index.
+    const firstKeys = records.map((record) => record[keys[0]]);
+    return `UPDATE ${tableName} t SET (${columnList(fields)}) = ROW(${columnList(fields, "r")})
+      FROM ${recordsIn(bind(JSON.stringify(records)), tableName)} r
+      WHERE (${columnList(keys, "t")}) = (${columnList(keys, "r")})
+        AND t."${keys[0]}" = ANY (${bind(firstKeys)})`;
+  }
+  return { records, toSql };
+}
+
+// Runs `inserting` and `updating` of any number of plain records as one statement. That spares
+// the busiest commands a model instance for each record, and a round trip for each table.
+export async function writeRecords(context, ...writes) {
+  const values = [];
+  const bind = (value) => `$${values.push(value)}`;
+  const steps = writes
+    .filter(({ records }) => records.length > 0)
+    .map(({ toSql }, index) => `step${index} AS (${toSql(bind)})`);
+  if (steps.length > 0) {
+    await query(context, `WITH ${steps.join(", ")} SELECT`, values);
+  }
 }

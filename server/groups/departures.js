@@ -1,7 +1,7 @@
 import { releaseTask } from "../../rules/assignment.js";
 import { monthsBetween } from "../../rules/months.js";
 import { runCommand } from "../database/command.js";
-import { updateRecords } from "../database/sql.js";
+import { updating, writeRecords } from "../database/sql.js";
 import { reviewAchievements } from "../progress/achievements.js";
 import { writeGroupToRemove } from "../spaces/access.js";
 import { saveTaskChanges } from "../tasks/handovers.js";
@@ -40,7 +40,7 @@ export async function leaveGroups(command, groups, leaverId) {
     memberships.push(endedMembership(group, leaver, leaverId !== user.id));
   }
   await reviewAchievements(command, groups);
-  await updateRecords(command, models.Membership, memberships);
+  await writeRecords(command, updating(models.Membership, memberships));
 
   const groupIds = [...actions.keys()];
   const tasks = await findTasksInvolving(command, groupIds, leaverId);

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { NOTICE_TOGGLES, noticeMessage } from "../../rules/notices.js";
 import { findPeople } from "../account/people.js";
-import { insertRecords } from "../database/sql.js";
+import { inserting, writeRecords } from "../database/sql.js";
 import { describeError } from "../http/logging.js";
 
 export async function withMessages(context, notices) {
@@ -36,7 +36,7 @@ export async function storeNotices(command, drafts) {
     id: randomUUID(),
     createdAt,
   }));
-  await insertRecords(command, command.models.Notice, notices);
+  await writeRecords(command, inserting(command.models.Notice, notices));
   for (const notice of await withMessages(command, notices)) {
     command.pushes.push(notice);
   }

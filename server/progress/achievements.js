@@ -1,7 +1,7 @@
 import { listAchievements } from "../../rules/achievements.js";
 import { WEEK_LENGTH } from "../../rules/streak.js";
 import { runCommand } from "../database/command.js";
-import { insertRecords, query, updateRecords } from "../database/sql.js";
+import { inserting, query, updating, writeRecords } from "../database/sql.js";
 import { holdGroup } from "../spaces/access.js";
 
 // Achievements are worked out when someone looks, not on every tick, and only from the days since
@@ -51,8 +51,11 @@ export async function reviewAchievements(command, groups) {
   const findings = await assess(command, groups);
   const earned = findings.flatMap(({ newlyEarned }) => newlyEarned);
   const reviews = findings.flatMap(({ newReview }) => newReview ?? []);
-  await insertRecords(command, Achievement, earned);
-  await updateRecords(command, Group, reviews);
+  await writeRecords(
+    command,
+    inserting(Achievement, earned),
+    updating(Group, reviews),
+  );
   return findings.map(({ achievements }) => achievements);
 }
 

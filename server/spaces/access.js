@@ -22,7 +22,7 @@ export function todayOf({ timezone, openMonth }, now) {
 export function withCalendar(space, { clock }) {
   const now = clock.now();
   const today = todayOf(space, now);
-  return { ...space, now, today, month: monthOf(today) };
+  return { now, today, month: monthOf(today), ...space };
 }
 
 export function personalSpace(context) {
@@ -57,10 +57,14 @@ export async function readSpace(context, key) {
   return key === PERSONAL ? personalSpace(context) : readGroup(context, key);
 }
 
-export async function readSpaceOfTask(context, { groupId, ownerId }) {
-  if (groupId) return readGroup(context, groupId);
-  if (ownerId !== context.user.id) throw refusal("not_found");
-  return personalSpace(context);
+// A column for a query of tasks as `t`, with $userId bound, which saves spaceOfTask a query of its own.
+export const MY_GROUP_OF_TASK = `(
+  SELECT to_json(mine) FROM (${MY_GROUPS} AND g.id = t."groupId") mine
+) AS "myGroup"`;
+
+export function spaceOfTask(context, { task, myGroup }) {
+  if (task.groupId) return myGroup && withCalendar(myGroup, context);
+  return task.ownerId === context.user.id ? personalSpace(context) : null;
 }
 
 // Membership and the time are read after the lock, so both hold until the commit.

@@ -8,10 +8,9 @@ import {
 } from "../../rules/taskChanges.js";
 import { viewTask } from "../../rules/taskView.js";
 import { runCommand, runOnce } from "../database/command.js";
-import { insertRecords } from "../database/sql.js";
-import { readSpace, writeSpace } from "../spaces/access.js";
+import { writeSpace } from "../spaces/access.js";
 import { actionWithMembers, soloAction } from "./action.js";
-import { recordHandovers, saveTaskChanges } from "./handovers.js";
+import { saveNewTasks, saveTaskChanges } from "./handovers.js";
 import { findTask, requireRoomForTasks, writeTask } from "./store.js";
 
 function namesOthers({ assigneeId, rotation, everyone }, user) {
@@ -25,20 +24,15 @@ async function insertTasks(command, spaceKey, input) {
     : soloAction(command, space);
   const tasks = makeTasks(input, action, randomUUID);
   await requireRoomForTasks(command, space, tasks.length);
-  await insertRecords(command, command.models.Task, tasks);
-  if (space.groupId) {
-    const changes = tasks.map((task) => ({ task, handover: "assigned" }));
-    await recordHandovers(command, changes);
-  }
+  await saveNewTasks(command, tasks);
   return viewTask(tasks[0], space.today);
 }
 
 async function findEarlierTask(context, spaceKey, id) {
-  const task = await findTask(context, id);
-  if (task?.ownerId !== context.user.id || spaceIdOf(task) !== spaceKey) {
-    return null;
-  }
-  return viewTask(task, (await readSpace(context, spaceKey)).today);
+  const { task, space } = (await findTask(context, id)) ?? {};
+  const isRepeat =
+    task?.ownerId === context.user.id && spaceIdOf(task) === spaceKey;
+  return isRepeat && viewTask(task, space.today);
 }
 
 export function createTask(context, spaceKey, input) {

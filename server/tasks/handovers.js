@@ -1,12 +1,12 @@
 import { handoverNotices } from "../../rules/notices.js";
 import { findPeople } from "../account/people.js";
-import { insertRecords, updateRecords } from "../database/sql.js";
+import { inserting, updating, writeRecords } from "../database/sql.js";
 import { findPage } from "../http/paging.js";
 import { storeNotices } from "../notices/delivery.js";
 import { readTask } from "./store.js";
 
 // `changes` are { task, handover }. `cause` names the leaver or the completion behind them, if any.
-export async function recordHandovers(command, changes, cause = {}) {
+async function writeWithHandovers(command, writes, changes, cause = {}) {
   const { models, user } = command;
   const { leaverId, completionId = null } = cause;
   const assignments = changes
@@ -19,18 +19,42 @@ export async function recordHandovers(command, changes, cause = {}) {
       completionId,
       assignedAt: task.updatedAt,
     }));
-  await insertRecords(command, models.Assignment, assignments);
+  await writeRecords(
+    command,
+    ...writes,
+    inserting(models.Assignment, assignments),
+  );
   const notices = handoverNotices(changes, { actorId: user.id, leaverId });
   await storeNotices(
     command,
-    notices.map((notice) => ({ ...notice, completionId })),
+    notices.map((notice) => ({ completionId, ...notice })),
   );
 }
 
-export async function saveTaskChanges(command, changes, cause) {
+export function saveNewTasks(command, tasks) {
+  const changes = tasks.map((task) => ({
+    task,
+    handover: task.groupId ? "assigned" : null,
+  }));
+  const writes = [inserting(command.models.Task, tasks)];
+  return writeWithHandovers(command, writes, changes);
+}
+
+export function saveTaskChanges(command, changes, cause) {
   const tasks = changes.map(({ task }) => task);
-  await updateRecords(command, command.models.Task, tasks);
-  await recordHandovers(command, changes, cause);
+  const writes = [updating(command.models.Task, tasks)];
+  return writeWithHandovers(command, writes, changes, cause);
+}
+
+export function saveCompletion(command, { completion, ...change }) {
+  const { Completion, Task } = command.models;
+  const writes = [
+    inserting(Completion, [completion]),
+    updating(Task, [change.task]),
+  ];
+  return writeWithHandovers(command, writes, [change], {
+    completionId: completion.id,
+  });
 }
 
 export async function withdrawHandover({ models, transaction }, completion) {

@@ -2,7 +2,14 @@ import { isOnAgenda, viewTask } from "../../rules/taskView.js";
 import { query, queryOne } from "../database/sql.js";
 import { ROWS_TO_READ, readDay, readSeq, toPage } from "../http/paging.js";
 import { readSpace } from "../spaces/access.js";
-import { TASK_COLUMNS, readTask } from "./store.js";
+import { VIEW_COLUMNS, readTask } from "./store.js";
+
+// Two searches, as with an OR the planner may read all of a space's done tasks to find today's.
+function currentTasks(spaceId, today) {
+  const inSpace = `SELECT * FROM tasks WHERE "spaceId" = ${spaceId}`;
+  return `(${inSpace} AND status = 'open'
+    UNION ALL ${inSpace} AND status = 'done' AND "doneOn" >= ${today})`;
+}
 
 export async function showTask(context, id) {
   const { task, space } = await readTask(context, id);
@@ -17,11 +24,7 @@ export async function listTasks(context, spaceKey) {
     `SELECT coalesce(json_agg(task), '[]') AS tasks, coalesce((
        SELECT stars FROM monthly_totals WHERE "spaceId" = $spaceId AND month = $month AND "userId" = $userId
      ), 0) AS "monthStars"
-     FROM (
-       SELECT ${TASK_COLUMNS} FROM tasks t
-       WHERE "spaceId" = $spaceId AND (status = 'open' OR (status = 'done' AND "doneOn" >= $today))
-       ORDER BY seq
-     ) task`,
+     FROM (SELECT ${VIEW_COLUMNS} FROM ${currentTasks("$spaceId", "$today")} t ORDER BY seq) task`,
     { spaceId, today, month, userId: context.user.id },
   );
   return {
@@ -40,7 +43,7 @@ export async function listCompletedTasks(context, spaceKey, cursor) {
   const { id: spaceId, today } = await readSpace(context, spaceKey);
   const rows = await query(
     context,
-    `SELECT ${TASK_COLUMNS}, c.seq FROM tasks t
+    `SELECT ${VIEW_COLUMNS}, c.seq FROM tasks t
      JOIN completions c ON c."taskId" = t.id AND c.day = t."doneOn" AND NOT c.undone
      WHERE t."spaceId" = $spaceId AND t.status = 'done' AND t."doneOn" < $today
        AND t."doneOn" <= $day AND (t."doneOn" < $day OR c.seq < $seq)
@@ -59,13 +62,9 @@ export async function findAgenda(context, spaces) {
   const userId = context.user.id;
   const candidates = await query(
     context,
-    `SELECT ${TASK_COLUMNS}, space.today
+    `SELECT ${VIEW_COLUMNS}, space.today
      FROM unnest($ids::uuid[], $todays::date[]) WITH ORDINALITY AS space (id, today, position)
-     CROSS JOIN LATERAL (
-       SELECT * FROM tasks WHERE "spaceId" = space.id AND status = 'open'
-       UNION ALL
-       SELECT * FROM tasks WHERE "spaceId" = space.id AND status = 'done' AND "doneOn" >= space.today
-     ) t
+     CROSS JOIN LATERAL ${currentTasks("space.id", "space.today")} t
      WHERE t."assigneeId" = $userId OR t.rotation -> 'memberIds' ? $userId::text
      ORDER BY space.position, t.seq`,
     {

@@ -16,10 +16,12 @@ function setHeaders(response, file) {
   );
 }
 
-// The app's own router answers every path that does not name a file.
+// The app's own router answers every page. A missing script or image stays a 404.
 function toAppPage(request, _response, next) {
-  const { path } = request;
-  if (!extname(path) && !ASSET_FOLDERS.test(path)) request.url = "/index.html";
+  const { path, headers } = request;
+  const wantsPage = !extname(path) || headers.accept?.includes("text/html");
+  if (!wantsPage || ASSET_FOLDERS.test(path)) return next("route");
+  request.url = "/index.html";
   next();
 }
 
@@ -30,5 +32,5 @@ export function serveWebApp() {
     index: false,
     serveStatic: { setHeaders, redirect: false, acceptRanges: false },
   });
-  return Router().get("/{*path}", toAppPage, files);
+  return Router().get("/{*path}", files, toAppPage, files);
 }
