@@ -74,6 +74,7 @@ export function useJoinForm() {
   return useSavingForm({
     initial: { code: "" },
     check: (typed) => checkInput(joinInput, typed),
+    refusedField: "code",
     save: useJoin(),
     onSaved: openGroup,
   });

@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useForm } from "react-hook-form";
 import { announce } from "../services/announce";
 import { useWrite } from "./useWrite";
@@ -13,7 +13,8 @@ function toFormErrors(fields = {}) {
 }
 
 // `check` answers { values } or { fields }, as `checkInput` does. `save` gets the values, and `onSaved` its answer.
-export function useSavingForm({ initial, check, save, onSaved }) {
+// `refusedField` is where a refusal belongs that names no field, such as a wrong code.
+export function useSavingForm({ initial, check, save, onSaved, refusedField }) {
   const form = useForm({
     defaultValues: initial,
     resolver(typed) {
@@ -27,15 +28,19 @@ export function useSavingForm({ initial, check, save, onSaved }) {
   useEffect(() => {
     leave?.();
   }, [leave]);
-  const finish = (then) => setLeave(() => then);
+  const finish = useCallback((then) => setLeave(() => then), []);
 
   const write = useWrite(save, {
     onDone: (answer) => finish(() => onSaved(answer)),
   });
-  const ownFields = (failure) =>
-    Object.entries(toFormErrors(failure?.fields)).filter(
+
+  function ownFields(failure) {
+    if (!failure || failure.canRetry) return [];
+    const fields = failure.fields ?? { [refusedField]: failure.message };
+    return Object.entries(toFormErrors(fields)).filter(
       ([name]) => name in initial,
     );
+  }
 
   const submit = form.handleSubmit(
     async (values) => {

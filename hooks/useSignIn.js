@@ -29,6 +29,7 @@ export function useCodeForm(email) {
   const form = useSavingForm({
     initial: { code: "" },
     check: checkCode,
+    refusedField: "code",
     async save({ code }) {
       const timezone = deviceZone();
       return {

@@ -19,11 +19,10 @@ function nextFrame() {
   );
 }
 
+// Answers a function that completes the task, or undoes my completion of it.
 // `onEarn` is called when a press earns stars, as soon as the tick has painted.
 export function useTick(task, onEarn) {
   const { api, storeTask, userId } = useAccount();
-  const pending = usePendingTicks((ticks) => ticks[task.id]);
-  const isPending = pending !== undefined;
 
   async function send(done, request) {
     markTickPending(task.id, done);
@@ -54,15 +53,13 @@ export function useTick(task, onEarn) {
     onEarn();
   }
 
-  function toggle() {
-    if (isPending) return;
+  return function toggle() {
+    if (task.id in usePendingTicks.getState()) return;
     const { completion, canComplete } = task;
     if (completion?.userId === userId)
       send(false, () => api.undoCompletion(completion.id));
     else if (completion) showToast(refusal("not_your_completion").message);
     else if (canComplete) complete();
     else showToast(refusal("not_due").message);
-  }
-
-  return { isDone: pending ?? Boolean(task.completion), isPending, toggle };
+  };
 }

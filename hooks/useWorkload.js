@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 import { createSectionKeeper, groupBy } from "../rules/taskList";
+import { sum } from "../rules/wording/numbers";
 import { useTasksQuery, useWeekLoads } from "./useTasks";
 
 // Rows of { id, assigneeId, load, open, overdue } for each member, and { id, task } under them.
@@ -38,6 +39,6 @@ export function useWorkload({ id, members }) {
     });
   }, [loadOf, members, sortIntoSections, tasks]);
 
-  const weekStars = rows.reduce((sum, { load }) => sum + (load?.stars ?? 0), 0);
+  const weekStars = sum(rows.map(({ load }) => load?.stars ?? 0));
   return { query, rows, weekStars };
 }

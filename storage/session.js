@@ -1,3 +1,4 @@
+import { hideToast } from "../services/toasts";
 import { clearOfflineCache } from "./deviceStorage";
 import { createDeviceStore } from "./deviceStore";
 import { closeOverlay } from "./overlay";
@@ -22,6 +23,7 @@ export function updateSession(token, changes) {
 
 export function endSession() {
   closeOverlay();
+  hideToast();
   return Promise.all([
     useSession.setState(SIGNED_OUT),
     resetAccountPreferences(),

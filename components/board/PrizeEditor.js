@@ -47,19 +47,17 @@ function PrizeForm(props) {
 
 export function PrizeEditor({ groupId }) {
   const { queries } = useAccount();
-  const prizesQuery = useQuery(queries.prizes(groupId));
+  const { data, isFetched } = useQuery(queries.prizes(groupId));
+  const boardQuery = useBoardQuery(groupId);
+  // Offline, the board last seen knows this month's prize.
   return (
-    <Loaded query={useBoardQuery(groupId)}>
-      {({ currentMonth }) => (
-        <Loaded query={prizesQuery}>
-          {({ prizes }) => (
-            <PrizeForm
-              groupId={groupId}
-              prizes={prizes}
-              months={prizeMonths(currentMonth)}
-            />
-          )}
-        </Loaded>
+    <Loaded query={isFetched ? boardQuery : {}}>
+      {(board) => (
+        <PrizeForm
+          groupId={groupId}
+          prizes={data?.prizes ?? [board]}
+          months={prizeMonths(board.currentMonth)}
+        />
       )}
     </Loaded>
   );

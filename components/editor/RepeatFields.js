@@ -1,8 +1,8 @@
-import { getCalendars } from "expo-localization";
 import { useWatch } from "react-hook-form";
 import { weekdayOf } from "../../rules/days";
 import { WEEKDAY_NAMES } from "../../rules/wording/dates";
 import { REPEAT_NAMES } from "../../rules/wording/tasks";
+import { firstWeekday } from "../../services/firstWeekday";
 import { Chip } from "../ui/Chip";
 import { ChoiceField } from "../ui/Field";
 import { Across } from "../ui/Flow";
@@ -16,8 +16,7 @@ const MONTHLY_HINT =
   "On the day of the month that it starts, or the last day of a shorter month.";
 
 function Weekdays({ label, value, onChange }) {
-  // The locale sets only the order. It counts Sunday as 1, where a task always counts it as 0.
-  const first = (getCalendars()[0].firstWeekday ?? 1) - 1;
+  const first = firstWeekday();
   const week = WEEKDAY_NAMES.map((_, offset) => (first + offset) % 7);
   return (
     <Across role="group" aria-label={label} gap={1} wrap>

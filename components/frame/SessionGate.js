@@ -2,6 +2,7 @@ import { hide as hideSplash } from "expo-splash-screen";
 import { useEffect } from "react";
 import { AccountProvider } from "../../context/account";
 import { useConnectionWatch } from "../../hooks/sync/useConnectionWatch";
+import { useHeldLink } from "../../hooks/useHeldLink";
 import { useIsRestored } from "../../storage/deviceStore";
 import { usePreferences } from "../../storage/preferences";
 import { useSession } from "../../storage/session";
@@ -19,6 +20,7 @@ export function SessionGate({ children }) {
   const isRestored = useIsRestored(usePreferences) && isSessionRestored;
 
   useConnectionWatch();
+  useHeldLink(isRestored && hasName);
   useEffect(() => {
     if (isRestored) hideSplash();
   }, [isRestored]);

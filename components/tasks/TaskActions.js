@@ -5,6 +5,7 @@ import { useHistoryQuery } from "../../hooks/useTasks";
 import { useTick } from "../../hooks/useTick";
 import { useWrite } from "../../hooks/useWrite";
 import { holderOf } from "../../rules/taskList";
+import { usePendingTicks } from "../../storage/pendingTicks";
 import { askBeforeEndingTurns } from "../assignment/HandOverSheet";
 import { ActionBar } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
@@ -30,7 +31,8 @@ function TakeButton({ task }) {
 function CompleteButton({ task }) {
   const { userId } = useAccount();
   const button = useRef(null);
-  const { isPending, toggle } = useTick(
+  const isPending = usePendingTicks((ticks) => task.id in ticks);
+  const toggle = useTick(
     task,
     () => button.current && launchStar(button.current),
   );

@@ -37,10 +37,14 @@ export function TaskFacts({ task, today }) {
         >
           {statusOf(task, today, people)}
         </Text>
-        <Text kind="title" heading={2} selectable>
+        <Text kind="title" heading={2} selectable verbatim>
           {task.title}
         </Text>
-        {task.notes ? <Text selectable>{task.notes}</Text> : null}
+        {task.notes ? (
+          <Text selectable verbatim>
+            {task.notes}
+          </Text>
+        ) : null}
       </Down>
       <RowGroup
         note={

@@ -20,8 +20,7 @@ import { launchStar } from "./StarFlights";
 import { Swipe } from "./Swipe";
 import { Tick } from "./Tick";
 
-// Apart from the tick, so that a pending tick redraws nothing else.
-const Summary = memo(function Summary({ task, today, isSwiping }) {
+function Summary({ task, today, isSwiping }) {
   const styles = useStyles();
   const people = usePeople(spaceIdOf(task));
 
@@ -37,6 +36,7 @@ const Summary = memo(function Summary({ task, today, isSwiping }) {
           kind="row"
           tone={task.completion ? "inkSoft" : "ink"}
           lines={2}
+          verbatim
           style={task.completion && styles.struck}
         >
           {task.title}
@@ -67,32 +67,22 @@ const Summary = memo(function Summary({ task, today, isSwiping }) {
       <Stars count={task.completion?.stars ?? task.stars} />
     </>
   );
-});
+}
 
 export const TaskRow = memo(function TaskRow({ task, today }) {
   const styles = useStyles();
   const tick = useRef(null);
-  const { isDone, isPending, toggle } = useTick(
-    task,
-    () => tick.current && launchStar(tick.current),
-  );
+  const toggle = useTick(task, () => tick.current && launchStar(tick.current));
 
   return (
     <Swipe
-      hint={isDone ? <Icon name="undo" /> : <Star size={22} />}
+      hint={task.completion ? <Icon name="undo" /> : <Star size={22} />}
       onSwipe={toggle}
     >
       {(isSwiping) => (
         <View testID="task-row" style={styles.card}>
           <Summary task={task} today={today} isSwiping={isSwiping} />
-          <Tick
-            ref={tick}
-            label={task.title}
-            isDone={isDone}
-            isPending={isPending}
-            isEarly={!task.completion && !task.canComplete}
-            onPress={() => isSwiping || toggle()}
-          />
+          <Tick ref={tick} task={task} onPress={() => isSwiping || toggle()} />
         </View>
       )}
     </Swipe>

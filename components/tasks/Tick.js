@@ -1,14 +1,21 @@
 import { View } from "react-native";
 import { themedStyles } from "../../context/palette";
 import { corners, step } from "../../design/sizes";
+import { usePendingTicks } from "../../storage/pendingTicks";
 import { Icon } from "../ui/Icon";
 import { Touchable } from "../ui/Touchable";
 
-export function Tick({ isDone, isPending, isEarly, ...rest }) {
+// Of a whole row, only this redraws for a pending tick.
+export function Tick({ task, ...rest }) {
+  const pending = usePendingTicks((ticks) => ticks[task.id]);
+  const isPending = pending !== undefined;
+  const isDone = pending ?? Boolean(task.completion);
+  const isEarly = !task.completion && !task.canComplete;
   const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
+      label={task.title}
       aria-checked={isDone}
       aria-busy={isPending}
       style={styles.target}

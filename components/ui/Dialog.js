@@ -15,7 +15,7 @@ export function Dialog({ art, title, message, children }) {
   const styles = useStyles();
   return (
     <View style={styles.stage}>
-      <Scrim onPress={closeOverlay} />
+      <Scrim />
       <View style={styles.card}>
         <ScrollView contentContainerStyle={styles.content}>
           <Down gap={2} centered>

@@ -3,10 +3,10 @@ import { Down } from "./Flow";
 import { Input } from "./Input";
 import { Text } from "./Text";
 
-export function Field({ label, hint, error, noteId, children }) {
+export function Field({ label, hint, error, noteId, children, ...rest }) {
   const note = error?.message ?? hint;
   return (
-    <Down gap={2}>
+    <Down gap={2} {...rest}>
       <Text kind="caps" tone="inkSoft">
         {label}
       </Text>
@@ -34,14 +34,24 @@ export function ChoiceField({
   onChosen,
   ...rest
 }) {
-  const { field, fieldState } = useController({ control: form.control, name });
-  function choose(value) {
-    field.onChange(value);
-    onChosen?.(value);
+  const {
+    field: { ref, value, onChange },
+    fieldState,
+  } = useController({ control: form.control, name });
+  function choose(chosen) {
+    onChange(chosen);
+    onChosen?.(chosen);
   }
+  // The form focuses its first bad field, which scrolls the error into view.
   return (
-    <Field label={label} hint={hint} error={fieldState.error}>
-      <Control label={label} value={field.value} onChange={choose} {...rest} />
+    <Field
+      ref={ref}
+      tabIndex={-1}
+      label={label}
+      hint={hint}
+      error={fieldState.error}
+    >
+      <Control label={label} value={value} onChange={choose} {...rest} />
     </Field>
   );
 }

@@ -1,7 +1,9 @@
-import { useNavigation } from "expo-router";
+import { useIsFocused, useNavigation } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
+import { useEffect } from "react";
 import { useFormState } from "react-hook-form";
-import { useBrowserGuard } from "../../hooks/useBrowserGuard";
+import { holdPage } from "../../services/browser";
+import { goBack } from "../../services/navigation";
 import { showOverlay } from "../../storage/overlay";
 import { ActionBar } from "./ActionBar";
 import { Button } from "./Button";
@@ -9,17 +11,23 @@ import { DiscardDialog } from "./Dialog";
 import { FailureNote } from "./FailureNote";
 import { PageBody } from "./Page";
 
-function LeaveGuard({ form }) {
+function askToDiscard(onDiscard) {
+  showOverlay(<DiscardDialog onDiscard={onDiscard} />);
+}
+
+function LeaveGuard({ form: { control, finish, isFinished } }) {
   const navigation = useNavigation();
-  const unsaved =
-    useFormState({ control: form.control }).isDirty && !form.isFinished;
-  const restoreAddress = useBrowserGuard(unsaved);
-  usePreventRemove(unsaved, ({ data: { action } }) => {
-    restoreAddress(action);
-    showOverlay(
-      <DiscardDialog onDiscard={() => navigation.dispatch(action)} />,
-    );
-  });
+  const isFocused = useIsFocused();
+  const unsaved = useFormState({ control }).isDirty && !isFinished;
+
+  usePreventRemove(unsaved, ({ data }) =>
+    askToDiscard(() => navigation.dispatch(data.action)),
+  );
+  useEffect(() => {
+    if (!unsaved || !isFocused) return undefined;
+    return holdPage(() => askToDiscard(() => finish(goBack)));
+  }, [finish, isFocused, unsaved]);
+
   return null;
 }
 

@@ -1,6 +1,6 @@
 import { usePathname } from "expo-router";
 import { Fragment, useEffect, useRef } from "react";
-import { Keyboard, Modal, Pressable, StyleSheet } from "react-native";
+import { Keyboard, Modal, Platform, StyleSheet, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { themedStyles } from "../../context/palette";
 import { closeOverlay, useOverlay } from "../../storage/overlay";
@@ -8,6 +8,15 @@ import { KeyboardClearance } from "./KeyboardClearance";
 import { Text } from "./Text";
 
 const TITLE_ID = "overlay-title";
+
+// In a browser, closing on release would let the click that follows land on the page beneath.
+const CLOSE_ON_TAP = Platform.select({
+  web: { onClick: closeOverlay },
+  default: {
+    onStartShouldSetResponder: () => true,
+    onResponderRelease: closeOverlay,
+  },
+});
 
 // Names the overlay, and takes the focus when one overlay gives way to the next.
 export function OverlayTitle(props) {
@@ -31,14 +40,13 @@ export function OverlayTitle(props) {
   );
 }
 
-export function Scrim({ onPress }) {
+// Not a Pressable, which in a browser would take the keyboard's focus.
+export function Scrim() {
   const styles = useStyles();
   return (
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
+    <View
       testID="scrim"
-      onPress={onPress}
+      {...CLOSE_ON_TAP}
       style={[StyleSheet.absoluteFill, styles.scrim]}
     />
   );
@@ -75,5 +83,5 @@ export function OverlayHost() {
 
 const useStyles = themedStyles((palette) => ({
   fill: { flex: 1 },
-  scrim: { backgroundColor: palette.scrim, cursor: "auto" },
+  scrim: { backgroundColor: palette.scrim },
 }));

@@ -1,6 +1,8 @@
+import { useEffect, useState } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { column, step } from "../../design/sizes";
+import { rememberFocus } from "../../services/browser";
 import { goBack } from "../../services/navigation";
 import { RoundButton } from "./Button";
 import { Across, Down } from "./Flow";
@@ -10,6 +12,9 @@ import { Text } from "./Text";
 // A screen above the tabs.
 export function Page({ title, subtitle, action, children }) {
   const insets = useSafeAreaInsets();
+  const [giveFocusBack] = useState(rememberFocus);
+  useEffect(() => giveFocusBack, [giveFocusBack]);
+
   return (
     <View role="main" style={[styles.page, { paddingBottom: insets.bottom }]}>
       <PageTitle title={title} />

@@ -38,7 +38,7 @@ export function Sheet({ title, subtitle, rows = Infinity, header, children }) {
 
   return (
     <>
-      <Scrim onPress={closeOverlay} />
+      <Scrim />
       <BottomSheet
         accessible={false}
         accessibilityRole={null}
