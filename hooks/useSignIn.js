@@ -30,13 +30,7 @@ export function useCodeForm(email) {
     initial: { code: "" },
     check: checkCode,
     refusedField: "code",
-    async save({ code }) {
-      const timezone = deviceZone();
-      return {
-        ...(await api.signIn({ email, code, timezone })),
-        reportedZone: timezone,
-      };
-    },
+    save: ({ code }) => api.signIn({ email, code, timezone: deviceZone() }),
     onSaved: beginSession,
   });
   const resend = useWrite(() => api.requestCode({ email }), {

@@ -4,7 +4,7 @@ import { createDeviceStore } from "./deviceStore";
 import { closeOverlay } from "./overlay";
 import { resetAccountPreferences } from "./preferences";
 
-// `reportedZone` is the device's timezone as the server last heard it from this device.
+// `reportedZone` is the timezone that this device last knew the server to have.
 const SIGNED_OUT = { token: null, user: null, reportedZone: null };
 
 export const useSession = createDeviceStore("session", SIGNED_OUT);
@@ -13,8 +13,8 @@ export function isCurrentSession(token) {
   return useSession.getState().token === token;
 }
 
-export function beginSession(session) {
-  useSession.setState(session);
+export function beginSession({ token, user }) {
+  useSession.setState({ token, user, reportedZone: user.timezone });
 }
 
 export function updateSession(token, changes) {
