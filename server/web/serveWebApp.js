@@ -16,13 +16,23 @@ function setHeaders(response, file) {
   );
 }
 
+function isNavigation({ headers }) {
+  return headers.accept?.includes("text/html");
+}
+
 // The app's own router answers every page. A missing script or image stays a 404.
 function toAppPage(request, _response, next) {
-  const { path, headers } = request;
-  const wantsPage = !extname(path) || headers.accept?.includes("text/html");
+  const { path } = request;
+  const wantsPage = !extname(path) || isNavigation(request);
   if (!wantsPage || ASSET_FOLDERS.test(path)) return next("route");
   request.url = "/index.html";
   next();
+}
+
+function sendGarbledLinkHome(error, request, response, next) {
+  if (error instanceof URIError && isNavigation(request))
+    response.redirect("/");
+  else next(error);
 }
 
 export function serveWebApp() {
@@ -32,5 +42,7 @@ export function serveWebApp() {
     index: false,
     serveStatic: { setHeaders, redirect: false, acceptRanges: false },
   });
-  return Router().get("/{*path}", files, toAppPage, files);
+  return Router()
+    .get("/{*path}", files, toAppPage, files)
+    .use(sendGarbledLinkHome);
 }
