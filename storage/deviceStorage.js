@@ -11,11 +11,16 @@ export function readRecord(key) {
   );
 }
 
-export function writeRecord(key, text) {
-  return AsyncStorage.multiSet(packRecord(key, text)).then(
-    () => true,
-    () => false,
-  );
+// Answers whether it was stored.
+export async function writeRecord(key, text) {
+  const parts = new Map(packRecord(key, text));
+  try {
+    await AsyncStorage.multiSet([...parts]);
+  } catch {
+    return false;
+  }
+  await removeRecords((part) => part.startsWith(`${key}#`) && !parts.has(part));
+  return true;
 }
 
 export async function removeRecords(matches) {

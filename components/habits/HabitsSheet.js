@@ -65,6 +65,7 @@ export function HabitsSheet() {
         <>
           {box}
           <Chips
+            compact
             label="Theme"
             options={THEME_OPTIONS}
             value={theme}

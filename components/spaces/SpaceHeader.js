@@ -1,6 +1,7 @@
 import { router } from "expo-router";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { column, step } from "../../design/sizes";
+import { textKinds } from "../../design/type";
 import {
   spaceLabel,
   useActiveSpace,
@@ -14,6 +15,10 @@ import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 import { SpaceSwitcher } from "./SpaceSwitcher";
+
+// A name that would be cut short at full size is set smaller.
+const TITLE_LETTER_WIDTH = 15;
+const BESIDE_TITLE = 190;
 
 function Bell() {
   const unread = useSpacesQuery(({ unreadCount }) => unreadCount).data;
@@ -30,6 +35,8 @@ function Bell() {
 
 export function SpaceHeader({ subtitle }) {
   const space = useActiveSpace();
+  const { width } = useWindowDimensions();
+  const isLong = space.name?.length * TITLE_LETTER_WIDTH > width - BESIDE_TITLE;
   return (
     <Across style={styles.header}>
       <Down grow role="heading" aria-level={1}>
@@ -37,8 +44,8 @@ export function SpaceHeader({ subtitle }) {
           label={`${space.name ?? "Group"}, switch space`}
           onPress={() => showOverlay(<SpaceSwitcher />)}
         >
-          <Across gap={1}>
-            <Text kind="title" lines={1}>
+          <Across gap={1} style={styles.title}>
+            <Text kind={isLong ? "lead" : "title"} lines={1}>
               {spaceLabel(space) ?? "Group"}
             </Text>
             <Icon name="down" tone="inkSoft" />
@@ -62,5 +69,6 @@ export function SpaceHeader({ subtitle }) {
 
 const styles = StyleSheet.create({
   header: { ...column, paddingRight: step(3), paddingVertical: step(2) },
+  title: { minHeight: textKinds.title.lineHeight },
   badge: { position: "absolute", right: 0, top: 0 },
 });

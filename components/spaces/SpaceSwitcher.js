@@ -47,7 +47,7 @@ function MyDayRow({ spaces }) {
     <RowGroup>
       <Row
         title="My day"
-        caption="What's due for you in every space"
+        caption="Due for you in every space"
         label={`My day, ${waiting(dueCount)}`}
         leading={<Emblem icon="myDay" />}
         trailing={<CountBadge count={dueCount} />}

@@ -26,6 +26,6 @@ const styles = StyleSheet.create({
   words: {
     alignItems: "baseline",
     columnGap: step(2),
-    paddingVertical: step(1),
+    paddingVertical: step(2),
   },
 });

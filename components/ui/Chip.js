@@ -56,6 +56,6 @@ const useStyles = themedStyles((palette) => ({
     minWidth: TOUCH_SIZE,
     paddingHorizontal: step(3),
   },
-  compact: { paddingHorizontal: step(1) },
+  compact: { flexGrow: 1, paddingHorizontal: step(1) },
   chosen: { backgroundColor: palette.ink, borderColor: palette.ink },
 }));
