@@ -31,7 +31,8 @@
       }
       input:focus-visible,
       textarea:focus-visible {
-        outline: 2px solid;
+        outline-style: solid;
+        outline-width: 2px;
       }
       [tabindex="-1"]:focus-visible {
         outline: none;

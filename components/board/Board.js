@@ -1,10 +1,8 @@
-import { router } from "expo-router";
 import { useMonthlyBoard } from "../../hooks/useBoard";
 import { useSpace } from "../../hooks/useSpaces";
 import { monthName } from "../../rules/wording/dates";
 import { Loaded } from "../ui/Loaded";
 import { PageBody } from "../ui/Page";
-import { Row } from "../ui/Row";
 import { RowGroup } from "../ui/RowGroup";
 import { StarBand } from "../ui/StarBand";
 import { GroupBoard } from "./GroupBoard";
@@ -21,21 +19,6 @@ function PersonalBoard({ board }) {
       />
       <RowGroup>
         <StreakRow streak={board.streak} />
-      </RowGroup>
-      <RowGroup
-        label="Better with company"
-        note="A group has its own list, and a leaderboard, goal and prize each month."
-      >
-        <Row
-          icon="group"
-          title="Create group"
-          onPress={() => router.navigate("/groups/new")}
-        />
-        <Row
-          icon="invite"
-          title="Join group"
-          onPress={() => router.navigate("/join")}
-        />
       </RowGroup>
     </PageBody>
   );

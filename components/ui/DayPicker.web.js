@@ -28,6 +28,7 @@ export function DayPicker({ label, value, onChange }) {
         color: palette.ink,
         font: `${textKinds.row.fontSize}px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif`,
         minHeight: step(12),
+        outlineColor: palette.ink,
         padding: `0 ${step(4)}px`,
         width: "100%",
       }}

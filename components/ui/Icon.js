@@ -27,7 +27,6 @@ import Trash2 from "lucide-react-native/icons/trash-2";
 import Trophy from "lucide-react-native/icons/trophy";
 import Undo2 from "lucide-react-native/icons/undo-2";
 import User from "lucide-react-native/icons/user";
-import UserPlus from "lucide-react-native/icons/user-plus";
 import Users from "lucide-react-native/icons/users";
 import WifiOff from "lucide-react-native/icons/wifi-off";
 import X from "lucide-react-native/icons/x";
@@ -51,7 +50,6 @@ const SHAPES = {
   group: Users,
   habits: Sparkles,
   hand: Hand,
-  invite: UserPlus,
   leaderboard: Trophy,
   leave: LogOut,
   lost: Compass,

@@ -33,6 +33,7 @@ const useStyles = themedStyles((palette) => ({
     color: palette.ink,
     fontSize: textKinds.row.fontSize,
     minHeight: step(12),
+    outlineColor: palette.ink,
     paddingHorizontal: step(4),
     paddingVertical: step(3),
   },
@@ -43,5 +44,5 @@ const useStyles = themedStyles((palette) => ({
     letterSpacing: step(2),
     textAlign: "center",
   },
-  invalid: { borderColor: palette.alert },
+  invalid: { borderColor: palette.alert, outlineColor: palette.alert },
 }));

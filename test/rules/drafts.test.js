@@ -77,6 +77,11 @@ test("search ignores case, accents, spaces and word order", () => {
   assert.deepEqual(search(zones, " ", String), zones);
 });
 
+test("search puts whole words first", () => {
+  const zones = ["Indian/Mahe", "Asia/Kolkata India"];
+  assert.deepEqual(search(zones, "india", String), zones.toReversed());
+});
+
 test("ranks are written as ordinals", () => {
   assert.equal(
     [1, 2, 3, 4, 11, 13, 21, 112].map(ordinal).join(" "),

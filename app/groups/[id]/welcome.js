@@ -3,6 +3,7 @@ import { InviteCard } from "../../../components/groups/InviteCard";
 import { MemberList } from "../../../components/groups/MemberList";
 import { ActionBar } from "../../../components/ui/ActionBar";
 import { Button } from "../../../components/ui/Button";
+import { Across } from "../../../components/ui/Flow";
 import { PageBody } from "../../../components/ui/Page";
 import { Text } from "../../../components/ui/Text";
 import { goToToday, openNewTask } from "../../../services/navigation";
@@ -21,11 +22,19 @@ export default function WelcomeRoute() {
             <MemberList group={group} />
           </PageBody>
           <ActionBar>
-            <Button
-              title="Add a first task"
-              onPress={() => openNewTask({ space: group.id })}
-            />
-            <Button kind="quiet" title="Not now" onPress={goToToday} />
+            <Across gap={2} wrap>
+              <Button
+                grow
+                kind="secondary"
+                title="Not now"
+                onPress={goToToday}
+              />
+              <Button
+                grow
+                title="Add a first task"
+                onPress={() => openNewTask({ space: group.id })}
+              />
+            </Across>
           </ActionBar>
         </>
       )}
