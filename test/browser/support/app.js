@@ -13,7 +13,7 @@ function controlsIn(scope) {
     meter: byRole("progressbar"),
     radio: byRole("radio"),
     tab: byRole("tab"),
-    toggle: byRole("switch"),
+    toggle: (title) => byRole("switch")(new RegExp(`^${title}`)),
     text: (words) =>
       scope.getByText(words, { exact: true }).filter({ visible: true }),
   };
