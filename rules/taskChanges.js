@@ -90,7 +90,9 @@ export function editTask(task, input, action) {
 
   const holder = chooseHolder(base, changes, action);
   const assigned = reassign(edited, holder, "assigned");
-  if (task.status !== "done" || !repeats(edited)) return assigned;
+  // Nobody needs telling about a task that is already done.
+  if (edited.status === "done" && !repeats(edited)) return keep(assigned.task);
+  if (task.status !== "done") return assigned;
   const reopened = reopenTask(assigned.task, action);
   return { ...reopened, handover: reopened.handover ?? assigned.handover };
 }

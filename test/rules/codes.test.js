@@ -77,6 +77,18 @@ test("a sign-in code is read through gaps or its email's line, leading zeros and
     }),
   ));
 
+test("an invite code is picked out of the words and marks around it", () => {
+  for (const typed of [
+    "KQ7M2X,",
+    "“kq7m2x”.",
+    "code: KQ7M2X",
+    "The code is KQ7-M2X!",
+  ]) {
+    assert.equal(readInviteCode(typed), "KQ7M2X", typed);
+  }
+  assert.equal(readInviteCode("CODE 23"), "CODE23");
+});
+
 test("full-width characters from an East Asian keyboard are read", () => {
   assert.equal(readSignInCode("０１２３４５"), "012345");
   assert.equal(readInviteCode("ｋｑ７ｍ２ｘ"), "KQ7M2X");
