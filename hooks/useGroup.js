@@ -1,8 +1,9 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQueries, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 import { useAccount } from "../context/account";
-import { FORMER_MEMBER } from "../rules/members";
+import { FORMER_MEMBER, isLastAdmin } from "../rules/members";
 import { PERSONAL } from "../rules/spaces";
+import { useSpacesQuery } from "./useSpaces";
 
 export function useGroupQuery(spaceId) {
   const { queries } = useAccount();
@@ -25,4 +26,17 @@ export function usePeople(spaceId) {
         },
     };
   }, [members, myId]);
+}
+
+export function useGroupsOnlyIRun() {
+  const { queries, userId } = useAccount();
+  const spaces = useSpacesQuery().data?.spaces ?? [];
+  const answers = useQueries({
+    queries: spaces
+      .filter(({ role }) => role === "admin")
+      .map(({ id }) => queries.group(id)),
+  });
+  return answers
+    .map(({ data }) => data)
+    .filter((group) => group && isLastAdmin(group.members, userId));
 }

@@ -4,13 +4,12 @@ import { pick } from "valibot";
 import { GROUP_EMOJI } from "../constants/groupEmoji";
 import { useAccount } from "../context/account";
 import { checkInput, joinInput, newGroupInput } from "../rules/inputs";
-import { changedFields } from "../rules/taskDraft";
 import { deviceZone } from "../services/deviceZone";
 import { goBack, goToToday } from "../services/navigation";
 import { withNewInviteCode } from "../services/random";
 import { isPassing } from "../services/writes";
 import { setActiveSpace } from "../storage/preferences";
-import { useCreateOnce } from "./useCreateOnce";
+import { useChangesSince, useCreateOnce } from "./useRetriedSave";
 import { useSavingForm } from "./useSavingForm";
 
 const checkNameAndEmoji = (typed) =>
@@ -46,10 +45,11 @@ export function useNewGroupForm() {
 export function useEditGroupForm({ id, name, emoji }) {
   const update = useGroupUpdate(id);
   const [initial] = useState({ name, emoji });
+  const changesIn = useChangesSince(initial);
   return useSavingForm({
     initial,
     check: checkNameAndEmoji,
-    save: (values) => update({ ...changedFields(initial, values) }),
+    save: (values) => update({ ...changesIn(values) }),
     onSaved: goBack,
   });
 }

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { useAccount } from "../context/account";
 import { checkPrizeDraft, prizeDraft } from "../rules/prizeDraft";
 import { monthName } from "../rules/wording/dates";
@@ -21,18 +22,20 @@ export function usePrizeForm({ groupId, prizes, months }) {
     },
   });
 
-  // Shows what is saved for the chosen month, in each field that the user has not typed in.
+  // Each month keeps its own text. New text follows the user only into a month that has no prize.
+  const drafts = useRef({});
+  const shown = useRef(months[0]);
   function showMonth(month) {
-    const left = prizeDraft(
-      prizes,
-      months.find((other) => other !== month),
-    );
-    const chosen = prizeDraft(prizes, month);
-    for (const name of ["prize", "goalStars"]) {
-      if (form.getValues(name) === left[name])
-        form.resetField(name, { defaultValue: chosen[name] });
-    }
-    form.resetField("month", { defaultValue: month });
+    if (month === shown.current) return;
+    const typed = form.getValues();
+    const isNewText = typed.prize !== prizeDraft(prizes, shown.current).prize;
+    const saved = prizeDraft(prizes, month);
+    const draft =
+      drafts.current[month] ?? (isNewText && !saved.prize ? typed : saved);
+    drafts.current[shown.current] = typed;
+    shown.current = month;
+    form.reset(saved);
+    form.reset({ ...draft, month }, { keepDefaultValues: true });
   }
 
   return { form, showMonth };

@@ -54,7 +54,7 @@ export function useSavingForm({ initial, check, save, onSaved, refusedField }) {
   return {
     control: form.control,
     getValues: form.getValues,
-    resetField: form.resetField,
+    reset: form.reset,
     setValue: (name, value) =>
       form.setValue(name, value, { shouldDirty: true, shouldValidate: true }),
     submit: () => submit(),

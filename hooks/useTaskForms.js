@@ -1,25 +1,35 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { useAccount } from "../context/account";
-import {
-  changedFields,
-  checkDraft,
-  draftOf,
-  newDraft,
-} from "../rules/taskDraft";
+import { refusal } from "../rules/refusals";
+import { checkDraft, draftOf, newDraft } from "../rules/taskDraft";
 import { filterTasks } from "../rules/taskList";
-import { fullDay } from "../rules/wording/dates";
+import { whereSaved } from "../rules/wording/tasks";
 import { goToToday, leaveTaskEditor } from "../services/navigation";
 import { showToast } from "../services/toasts";
+import { unlessGone } from "../services/writes";
 import { setActiveSpace } from "../storage/preferences";
-import { useCreateOnce } from "./useCreateOnce";
+import { useChangesSince, useCreateOnce } from "./useRetriedSave";
 import { useSavingForm } from "./useSavingForm";
 import { useFilter } from "./useTaskList";
 
 export function useNewTaskForm({ spaceId, source, habitTemplateId }) {
-  const { api, storeTask, userId } = useAccount();
+  const { api, queries, queryClient, storeTask, userId } = useAccount();
   const filter = useFilter(spaceId);
+  const involvesCopies = useRef(false);
+
   const create = useCreateOnce({
-    create: (task) => api.createTask(spaceId, { ...task, habitTemplateId }),
+    async create(task, { isRetyped }) {
+      involvesCopies.current ||= Boolean(task.everyone);
+      // An edit can neither make the other members' copies nor reach them.
+      if (
+        isRetyped &&
+        involvesCopies.current &&
+        (await unlessGone(api.getTask(task.id)))
+      ) {
+        throw refusal("saved_earlier");
+      }
+      return api.createTask(spaceId, { ...task, habitTemplateId });
+    },
     update: api.updateTask,
   });
 
@@ -34,11 +44,12 @@ export function useNewTaskForm({ spaceId, source, habitTemplateId }) {
     onSaved(task) {
       setActiveSpace(spaceId);
       goToToday();
-      // A task that lands out of sight would seem lost.
-      if (filterTasks([task], filter, userId).length === 0)
-        showToast("Saved. You'll find it under All.");
-      else if (task.section === "upcoming")
-        showToast(`Saved under Upcoming, for ${fullDay(task.occurrenceDate)}.`);
+      const list = queryClient.getQueryData(queries.tasks(spaceId).queryKey);
+      const message = whereSaved(
+        task,
+        filterTasks(list?.tasks ?? [task], filter, userId),
+      );
+      if (message) showToast(message);
     },
   });
 }
@@ -47,12 +58,13 @@ export function useEditTaskForm(task) {
   const { api, storeTask } = useAccount();
   // Changes are measured from what was opened, so another member's edit to other fields survives.
   const [initial] = useState(() => draftOf(task));
+  const changesIn = useChangesSince(initial);
 
   return useSavingForm({
     initial,
     check: checkDraft,
     async save(values) {
-      const changes = changedFields(initial, values);
+      const changes = changesIn(values);
       if (changes) storeTask(await api.updateTask(task.id, changes));
     },
     onSaved: leaveTaskEditor,

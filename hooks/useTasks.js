@@ -10,15 +10,19 @@ export function useTasksQuery(spaceId, select) {
   return useQuery({ ...queries.tasks(spaceId), select });
 }
 
+export function useListedTask(spaceId, id) {
+  return useTasksQuery(spaceId, ({ tasks }) =>
+    tasks.find((task) => task.id === id),
+  );
+}
+
 // The list's copy draws at once, and stands in offline.
 export function useTaskQuery(id) {
   const { queries } = useAccount();
   const { data, dataUpdatedAt, error, isFetching, refetch } = useQuery(
     queries.task(id),
   );
-  const listed = useTasksQuery(useActiveSpaceId(), ({ tasks }) =>
-    tasks.find((task) => task.id === id),
-  );
+  const listed = useListedTask(useActiveSpaceId(), id);
   const newest =
     listed.dataUpdatedAt > dataUpdatedAt ? (listed.data ?? data) : data;
   return { data: newest, error, isFetching, refetch };

@@ -5,7 +5,7 @@ import { counted } from "../rules/wording/numbers";
 import { announce } from "../services/announce";
 import { hasNetwork } from "../services/network";
 import { newId } from "../services/random";
-import { showToast } from "../services/toasts";
+import { ACTION_TOAST_MS, showToast } from "../services/toasts";
 import { performWrite, toastFailure } from "../services/writes";
 import {
   markTickPending,
@@ -19,18 +19,32 @@ function nextFrame() {
   );
 }
 
+// One toast stands for a run of failed ticks, so its Retry sends them all.
+const failedTicks = new Map();
+let lastFailedAt = 0;
+
+function offerRetry(taskId, failure, retry) {
+  if (Date.now() - lastFailedAt > ACTION_TOAST_MS) failedTicks.clear();
+  lastFailedAt = Date.now();
+  if (failure.canRetry) failedTicks.set(taskId, retry);
+  toastFailure(failure, () =>
+    [...failedTicks.values()].forEach((send) => send()),
+  );
+}
+
 // Answers a function that completes the task, or undoes my completion of it.
 // `onEarn` is called when a press earns stars, as soon as the tick has painted.
 export function useTick(task, onEarn) {
   const { api, storeTask, userId } = useAccount();
 
   async function send(done, request) {
+    failedTicks.delete(task.id);
     markTickPending(task.id, done);
     // The row paints before any work is spent on the request.
     await nextFrame();
     const { answer, failure } = await performWrite(request);
     if (failure) {
-      toastFailure(failure, () => send(done, request));
+      offerRetry(task.id, failure, () => send(done, request));
     } else {
       if (answer.task) storeTask(answer.task, { ticked: true });
       announce(

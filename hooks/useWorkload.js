@@ -1,6 +1,6 @@
 import { useMemo, useState } from "react";
 import { createSectionKeeper, groupBy } from "../rules/taskList";
-import { sum } from "../rules/wording/numbers";
+import { sum } from "../rules/sum";
 import { useTasksQuery, useWeekLoads } from "./useTasks";
 
 // Rows of { id, assigneeId, load, open, overdue } for each member, and { id, task } under them.

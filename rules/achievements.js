@@ -1,4 +1,4 @@
-import { WEEK_LENGTH, runEndingOn, streakOf } from "./streak.js";
+import { CHART_DAYS, runEndingOn, streakOf } from "./streak.js";
 
 // A measure answers { target, progress }, and `best` where progress can fall back from one day to the next.
 const total = (fact, target) => (facts) => ({ target, progress: facts[fact] });
@@ -13,9 +13,9 @@ function everyoneScoring({ days, memberCount, today }) {
 
 function daysInARow({ days, today }) {
   const daySet = new Set(days.map(({ day }) => day));
-  const runs = days.map(({ day }) => runEndingOn(daySet, day, WEEK_LENGTH));
+  const runs = days.map(({ day }) => runEndingOn(daySet, day, CHART_DAYS));
   return {
-    target: WEEK_LENGTH,
+    target: CHART_DAYS,
     progress: streakOf(daySet, today),
     best: Math.max(0, ...runs),
   };

@@ -19,7 +19,7 @@ export function shiftDay(day, count) {
   return dateToDay(addDays(dayToDate(day), count));
 }
 
-export function daysBetween(from, to) {
+export function dayDistance(from, to) {
   return differenceInCalendarDays(dayToDate(to), dayToDate(from));
 }
 

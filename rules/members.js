@@ -1,7 +1,7 @@
 // `members` are a group's active ones, earliest first, as { userId, role }.
 
 export const FORMER_MEMBER = "Former member";
-export const NEW_MEMBER = "New member";
+const NEW_MEMBER = "New member";
 
 // Each has a contrast of at least 4.5 with white text.
 export const AVATAR_COLORS = [

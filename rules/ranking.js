@@ -1,7 +1,9 @@
+import { sum } from "./sum.js";
+
 // A score is { userId, stars, ranked }, where `ranked` says that they were a member at the month's end.
 
 export function sumStars(records) {
-  return records.reduce((sum, { stars }) => sum + stars, 0);
+  return sum(records.map(({ stars }) => stars));
 }
 
 // Best first, each with its `rank` in place of `ranked`. Equal scores keep the order given.

@@ -65,9 +65,13 @@ const REFUSALS = {
     "Hearthstar can't reach its database. Try again shortly.",
   ],
   mail_away: [503, "We couldn't send the email. Try again shortly."],
-  // The app raises these two itself, when no answer comes.
+  // The app raises these itself, when no answer comes.
   offline: [0, OFFLINE_MESSAGE],
   timeout: [504, SAVE_FAILED_MESSAGE],
+  saved_earlier: [
+    409,
+    "An earlier try did save this task, without your latest changes. You'll find it in the list.",
+  ],
 };
 
 export class Refusal extends Error {

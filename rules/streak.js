@@ -1,6 +1,6 @@
 import { shiftDay } from "./days.js";
 
-export const WEEK_LENGTH = 7;
+export const CHART_DAYS = 7;
 
 export function runEndingOn(daySet, lastDay, limit = Infinity) {
   let length = 0;
@@ -15,7 +15,7 @@ export function streakOf(days, today) {
 }
 
 export function lastSevenDays(today) {
-  return Array.from({ length: WEEK_LENGTH }, (_, index) =>
-    shiftDay(today, index + 1 - WEEK_LENGTH),
+  return Array.from({ length: CHART_DAYS }, (_, index) =>
+    shiftDay(today, index + 1 - CHART_DAYS),
   );
 }

@@ -5,3 +5,5 @@ export function prepareBrowser() {}
 export function holdPage() {}
 
 export function rememberFocus() {}
+
+export function watchOtherTabs() {}

@@ -38,3 +38,10 @@ export function rememberFocus() {
         focused.focus({ preventScroll: true });
     });
 }
+
+// Calls `onChange` when another tab stores or removes `key`. Answers a function that stops.
+export function watchOtherTabs(key, onChange) {
+  const listener = (event) => event.key === key && onChange();
+  window.addEventListener("storage", listener);
+  return () => window.removeEventListener("storage", listener);
+}

@@ -40,11 +40,12 @@ export function toastFailure(failure, retry) {
   );
 }
 
-// A deletion that finds nothing has done its job: it is a retry, or someone else was quicker.
-export async function unlessGone(deletion) {
+// Answers null for a thing that is not there. A deletion that finds nothing has done its job.
+export async function unlessGone(request) {
   try {
-    await deletion;
+    return await request;
   } catch (error) {
     if (error.code !== "not_found") throw error;
+    return null;
   }
 }

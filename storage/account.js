@@ -14,7 +14,7 @@ export function openAccount({ backend, token, userId }) {
   const queryClient = new QueryClient();
   const refresher = createRefresher(queryClient);
   const feed = createChangeFeed(api, refresher);
-  const { persisterFn } = createOfflineCache({ token, userId });
+  const { persisterFn, persistQuery } = createOfflineCache({ token, userId });
 
   queryClient.setDefaultOptions({
     queries: {
@@ -31,13 +31,18 @@ export function openAccount({ backend, token, userId }) {
     },
   });
 
-  function patch({ queryKey }, changesFor) {
-    // An answer already on its way would be older than the patch.
+  // Puts the answer to a write on screen and on the device.
+  function put({ queryKey, meta }, data) {
+    // An answer already on its way would be older.
     queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData(
-      queryKey,
-      (data) => data && { ...data, ...changesFor(data) },
-    );
+    queryClient.setQueryData(queryKey, data);
+    if (meta?.keptOffline)
+      persistQuery(queryClient.getQueryCache().find({ queryKey }));
+  }
+
+  function patch(query, changesFor) {
+    const data = queryClient.getQueryData(query.queryKey);
+    if (data) put(query, { ...data, ...changesFor(data) });
   }
 
   const account = {
@@ -47,6 +52,7 @@ export function openAccount({ backend, token, userId }) {
     queries,
     queryClient,
     feed,
+    put,
     patch,
     ...refresher,
   };

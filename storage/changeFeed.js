@@ -1,9 +1,11 @@
 import { pause } from "../services/pause";
-import { useConnection } from "./connection";
+import { isOutage, useConnection } from "./connection";
 
 const RETRY_MS = 1000;
-// A proxy's answers for a server that is down or silent; a timeout of our own is 504 too.
-const UNREACHABLE = [502, 504];
+
+function noteFailure(error) {
+  if (isOutage(error)) useConnection.setState({ serverAnswers: false });
+}
 
 export function createChangeFeed(
   api,
@@ -12,12 +14,9 @@ export function createChangeFeed(
   let cursor;
 
   // Reads wait for the first cursor, so no change can fall between a read and the feed's start.
-  const opened = api.waitForChanges().then(
-    (answer) => {
-      cursor = answer.cursor;
-    },
-    () => {},
-  );
+  const opened = api.waitForChanges().then((answer) => {
+    cursor = answer.cursor;
+  }, noteFailure);
 
   async function takeNext(signal) {
     const missedStart = !cursor;
@@ -36,8 +35,7 @@ export function createChangeFeed(
         await takeNext(signal);
       } catch (error) {
         if (signal.aborted) return;
-        if (UNREACHABLE.includes(error.status))
-          useConnection.setState({ serverAnswers: false });
+        noteFailure(error);
         await pause(RETRY_MS * (1 + Math.random()));
       }
     }

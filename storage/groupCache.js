@@ -4,6 +4,7 @@ import { removeOfflineSpacesExcept } from "./offlineCache";
 export function createGroupCache({
   queryClient,
   queries,
+  put,
   patch,
   refreshSpaces,
   userId,
@@ -13,7 +14,7 @@ export function createGroupCache({
     const { role } = members.find((member) => member.userId === userId);
     const known = { id, name, emoji, role, memberCount: members.length };
 
-    queryClient.setQueryData(queries.group(id).queryKey, group);
+    put(queries.group(id), group);
     patch(queries.spaces(), ({ spaces }) => ({
       spaces: spaces.some((space) => space.id === id)
         ? spaces.map((space) =>

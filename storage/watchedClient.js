@@ -1,5 +1,6 @@
+import { refusal } from "../rules/refusals";
 import { showToast } from "../services/toasts";
-import { useConnection } from "./connection";
+import { isOutage, useConnection } from "./connection";
 import { endSession, isCurrentSession, useSession } from "./session";
 
 async function endRefusedSession(token, message) {
@@ -24,7 +25,10 @@ export function watchedClient(backend, token) {
         if (error.code === "offline")
           useConnection.setState({ serverAnswers: false });
         if (error.status === 401) endRefusedSession(token, error.message);
-        throw error;
+        // Under the offline banner, a failure says the same as the banner.
+        const isDown =
+          !useConnection.getState().serverAnswers && isOutage(error);
+        throw isDown ? refusal("offline") : error;
       }
     };
   const calls = Object.entries(backend.clientFor(token));

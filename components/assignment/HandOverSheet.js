@@ -1,5 +1,6 @@
 import { usePeople } from "../../hooks/useGroup";
 import { useHandOver } from "../../hooks/useHandOver";
+import { useListedTask } from "../../hooks/useTasks";
 import { useWrite } from "../../hooks/useWrite";
 import { takesTurns } from "../../rules/rotation";
 import { holderOf } from "../../rules/taskList";
@@ -33,7 +34,9 @@ export function askBeforeEndingTurns(task, assigneeId, handOver) {
   else handOver(assigneeId);
 }
 
-export function HandOverSheet({ task }) {
+// It follows the task as it is now: someone else may move it while this is open.
+export function HandOverSheet({ task: opened }) {
+  const task = useListedTask(opened.groupId, opened.id).data ?? opened;
   const people = usePeople(task.groupId);
   const { run, retry, isPending, input, failure } = useWrite(
     useHandOver(task),

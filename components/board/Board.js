@@ -1,7 +1,7 @@
 import { useMonthlyBoard } from "../../hooks/useBoard";
 import { useSpace } from "../../hooks/useSpaces";
 import { monthName } from "../../rules/wording/dates";
-import { Loaded } from "../ui/Loaded";
+import { Loaded, NOT_FOUND } from "../ui/Loaded";
 import { PageBody } from "../ui/Page";
 import { RowGroup } from "../ui/RowGroup";
 import { StarBand } from "../ui/StarBand";
@@ -27,6 +27,9 @@ function PersonalBoard({ board }) {
 export function Board({ spaceId, month }) {
   const space = useSpace(spaceId);
   const { query, selector } = useMonthlyBoard(spaceId, month);
+  const { firstMonth, currentMonth } = query.data ?? {};
+  if (month < firstMonth || month > currentMonth)
+    return <Loaded query={NOT_FOUND} />;
   return (
     <>
       {selector && <MonthSelector {...selector} />}

@@ -5,7 +5,7 @@ import { useConnectionWatch } from "../../hooks/sync/useConnectionWatch";
 import { useHeldLink } from "../../hooks/useHeldLink";
 import { useIsRestored } from "../../storage/deviceStore";
 import { usePreferences } from "../../storage/preferences";
-import { useSession } from "../../storage/session";
+import { followOtherTabs, useSession } from "../../storage/session";
 import { NameStep } from "../signIn/NameStep";
 import { SignIn } from "../signIn/SignIn";
 import { OverlayHost } from "../ui/OverlayHost";
@@ -20,6 +20,7 @@ export function SessionGate({ children }) {
   const isRestored = useIsRestored(usePreferences) && isSessionRestored;
 
   useConnectionWatch();
+  useEffect(followOtherTabs, []);
   useHeldLink(isRestored && hasName);
   useEffect(() => {
     if (isRestored) hideSplash();

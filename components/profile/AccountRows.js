@@ -1,7 +1,11 @@
+import { router } from "expo-router";
 import { useAccount } from "../../context/account";
+import { useGroupsOnlyIRun } from "../../hooks/useGroup";
 import { leaveDevice, useSignOut } from "../../hooks/useProfile";
+import { refusal } from "../../rules/refusals";
+import { counted } from "../../rules/wording/numbers";
 import { showToast } from "../../services/toasts";
-import { showOverlay } from "../../storage/overlay";
+import { afterClosing, showOverlay } from "../../storage/overlay";
 import { Button } from "../ui/Button";
 import { CancelButton, ConfirmDialog, Dialog } from "../ui/Dialog";
 import { Row } from "../ui/Row";
@@ -19,8 +23,30 @@ function SignOutDialog() {
   );
 }
 
+function OnlyAdminDialog({ groups }) {
+  const { message } = refusal(
+    "last_admin",
+    groups.length > 1 ? counted(groups.length, "group") : groups[0].name,
+  );
+  return (
+    <Dialog title="You can't delete your account yet" message={message}>
+      {groups.map(({ id, name }) => (
+        <Button
+          key={id}
+          kind="secondary"
+          title={`Open ${name}`}
+          onPress={afterClosing(() => router.navigate(`/groups/${id}`))}
+        />
+      ))}
+      <CancelButton />
+    </Dialog>
+  );
+}
+
 function DeleteAccountDialog() {
   const { api } = useAccount();
+  const inTheWay = useGroupsOnlyIRun();
+  if (inTheWay.length > 0) return <OnlyAdminDialog groups={inTheWay} />;
 
   async function deleteAccount() {
     await api.deleteAccount();

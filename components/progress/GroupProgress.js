@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { useAccount } from "../../context/account";
+import { sum } from "../../rules/sum";
 import { moment } from "../../rules/wording/dates";
-import { counted, dotted, sum } from "../../rules/wording/numbers";
+import { counted, dotted } from "../../rules/wording/numbers";
 import { nameAsSubject, nameInList } from "../../rules/wording/people";
 import { Avatar } from "../ui/Avatar";
 import { Down } from "../ui/Flow";

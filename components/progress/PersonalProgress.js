@@ -1,4 +1,4 @@
-import { sum } from "../../rules/wording/numbers";
+import { sum } from "../../rules/sum";
 import { StreakRow } from "../board/StreakRow";
 import { Emblem } from "../ui/Avatar";
 import { Card } from "../ui/Card";

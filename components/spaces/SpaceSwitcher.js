@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { useActiveSpaceId, useSpacesQuery } from "../../hooks/useSpaces";
 import { PERSONAL } from "../../rules/spaces";
+import { sum } from "../../rules/sum";
 import { counted, dotted, ordinal } from "../../rules/wording/numbers";
 import { ROLE_NAMES } from "../../rules/wording/people";
 import { afterClosing } from "../../storage/overlay";
@@ -39,10 +40,7 @@ function SpaceRow({ space, chosen }) {
 }
 
 function MyDayRow({ spaces }) {
-  const dueCount = spaces.reduce(
-    (sum, space) => sum + (space.dueCount ?? 0),
-    0,
-  );
+  const dueCount = sum(spaces.map((space) => space.dueCount ?? 0));
   return (
     <RowGroup>
       <Row

@@ -59,7 +59,7 @@ export function TaskFacts({ task, today }) {
         <Row title="Repeat" value={repeatLabel(task)} />
         {repeats && (
           <Row
-            title="Next due"
+            title={task.section === "overdue" ? "Was due" : "Next due"}
             value={fullDay(
               task.completion ? task.nextDate : task.occurrenceDate,
             )}

@@ -10,10 +10,11 @@ import { Ring } from "../ui/Ring";
 import { StarBand } from "../ui/StarBand";
 
 function useStanding(spaceId) {
-  const { isGroup, rank, memberCount } = useSpace(spaceId);
+  const { isGroup, rank, stars, memberCount } = useSpace(spaceId);
   const board = useBoardQuery(spaceId, { enabled: !isGroup }).data;
   if (!isGroup) return board ? streakLabel(board.streak) : " ";
   if (memberCount === 1) return "Just you so far";
+  if (rank === 1 && stars === 0) return "Nobody has scored yet";
   return rank ? `You're ${ordinal(rank)} of ${memberCount}` : " ";
 }
 

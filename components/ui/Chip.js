@@ -16,7 +16,7 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-checked={role === "button" ? undefined : chosen}
+      aria-checked={chosen}
       style={[styles.chip, compact && styles.compact, chosen && styles.chosen]}
       {...rest}
     >

@@ -32,8 +32,8 @@ export function Dialog({ art, title, message, children }) {
   );
 }
 
-export function CancelButton({ title = "Cancel" }) {
-  return <Button kind="quiet" title={title} onPress={closeOverlay} />;
+export function CancelButton({ title = "Cancel", ...rest }) {
+  return <Button kind="quiet" title={title} onPress={closeOverlay} {...rest} />;
 }
 
 // Asks, then runs the write. It stays open until that has succeeded.
@@ -56,7 +56,7 @@ export function ConfirmDialog({
         pending={isPending}
         onPress={run}
       />
-      <CancelButton />
+      <CancelButton disabled={isPending} />
     </Dialog>
   );
 }

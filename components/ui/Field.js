@@ -77,6 +77,7 @@ export function TextField({ form, name, label, hint, onTyped, ...rest }) {
         label={label}
         aria-describedby={error || hint ? `${name}-note` : undefined}
         invalid={Boolean(error)}
+        readOnly={form.isPending}
         value={value}
         onBlur={onBlur}
         onChangeText={type}

@@ -15,10 +15,12 @@ function askToDiscard(onDiscard) {
   showOverlay(<DiscardDialog onDiscard={onDiscard} />);
 }
 
-function LeaveGuard({ form: { control, finish, isFinished } }) {
+function LeaveGuard({ form: { control, finish, isFinished, isPending } }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const unsaved = useFormState({ control }).isDirty && !isFinished;
+  // A save under way goes on without its form, and offers Retry if it fails.
+  const unsaved =
+    useFormState({ control }).isDirty && !isFinished && !isPending;
 
   usePreventRemove(unsaved, ({ data }) =>
     askToDiscard(() => navigation.dispatch(data.action)),
@@ -36,7 +38,7 @@ export function Form({ form, saveTitle = "Save", children }) {
   return (
     <>
       <LeaveGuard form={form} />
-      <PageBody>{children}</PageBody>
+      <PageBody inert={form.isPending}>{children}</PageBody>
       <ActionBar>
         <FailureNote failure={form.failure} onRetry={form.submit} />
         <Button

@@ -10,7 +10,7 @@ import { PageTitle } from "./PageTitle";
 import { Text } from "./Text";
 
 // A screen above the tabs.
-export function Page({ title, subtitle, action, children }) {
+export function Page({ title, subtitle, action, onBack = goBack, children }) {
   const insets = useSafeAreaInsets();
   const [giveFocusBack] = useState(rememberFocus);
   useEffect(() => giveFocusBack, [giveFocusBack]);
@@ -19,7 +19,7 @@ export function Page({ title, subtitle, action, children }) {
     <View role="main" style={[styles.page, { paddingBottom: insets.bottom }]}>
       <PageTitle title={title} />
       <Across gap={1} style={styles.header}>
-        <RoundButton icon="back" label="Back" onPress={goBack} />
+        <RoundButton icon="back" label="Back" onPress={onBack} />
         <Down grow>
           <Text kind="lead" heading={1}>
             {title}
@@ -38,12 +38,16 @@ export function Page({ title, subtitle, action, children }) {
 }
 
 // `plain` is for a page with no control to tab to, which a keyboard must still be able to scroll.
-export function PageBody({ plain, flush, children }) {
+export function PageBody({ plain, flush, inert, children }) {
   return (
     <ScrollView
       tabIndex={plain ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.body, flush && styles.flush]}
+      contentContainerStyle={[
+        styles.body,
+        flush && styles.flush,
+        inert && styles.inert,
+      ]}
     >
       {children}
     </ScrollView>
@@ -65,4 +69,5 @@ const styles = StyleSheet.create({
     paddingTop: step(2),
   },
   flush: { paddingTop: 0 },
+  inert: { pointerEvents: "none" },
 });

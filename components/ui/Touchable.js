@@ -1,4 +1,6 @@
+import { useId } from "react";
 import { Pressable, StyleSheet } from "react-native";
+import { firstHalfOfDoubleTap } from "../../services/doubleTap";
 
 export function Touchable({
   role = "button",
@@ -8,11 +10,19 @@ export function Touchable({
   disabled,
   ...rest
 }) {
+  const id = useId();
+
+  // A double tap must neither fall through to what its first half opened, nor switch a thing back.
+  function press(event) {
+    const first = firstHalfOfDoubleTap(event, id);
+    if (!first || (first === id && role === "button")) onPress();
+  }
+
   // In a browser only buttons answer to Space by themselves.
   function pressOnSpace(event) {
     if (event.key !== " " || event.repeat || disabled) return;
     event.preventDefault();
-    onPress(event);
+    onPress();
   }
 
   return (
@@ -21,7 +31,7 @@ export function Touchable({
       aria-label={label}
       disabled={disabled}
       onKeyDown={role === "button" ? undefined : pressOnSpace}
-      onPress={onPress}
+      onPress={press}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -1,6 +1,6 @@
 import { hash, randomUUID } from "node:crypto";
 import {
-  daysBetween,
+  dayDistance,
   monthOf,
   shiftDay,
   shiftMonth,
@@ -40,7 +40,7 @@ export async function openSpace({ spaceId, plan, people, today }) {
   function isAway({ awayMonthsAgo }, day) {
     if (!awayMonthsAgo) return false;
     const midMonth = `${shiftMonth(monthOf(today), -awayMonthsAgo)}-15`;
-    return Math.abs(daysBetween(midMonth, day)) <= 3;
+    return Math.abs(dayDistance(midMonth, day)) <= 3;
   }
 
   // The next member, if there is one, covers for someone who is away.

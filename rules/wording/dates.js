@@ -1,5 +1,5 @@
 import { format } from "date-fns/format";
-import { dayToDate, daysBetween } from "../days.js";
+import { dayToDate, dayDistance } from "../days.js";
 
 export const WEEKDAY_NAMES = [
   "Sunday",
@@ -26,7 +26,7 @@ export function shortWeekday(day) {
 }
 
 export function dayFrom(today, day) {
-  const away = daysBetween(today, day);
+  const away = dayDistance(today, day);
   if (away in NEAR_DAYS) return NEAR_DAYS[away];
   if (away > 0 && away < 7) return format(dayToDate(day), "EEEE");
   return format(dayToDate(day), Math.abs(away) < 300 ? "d MMM" : "d MMM yyyy");

@@ -19,7 +19,3 @@ export function dotted(...parts) {
 export function streakLabel(days) {
   return days > 0 ? `${grouped(days)}-day streak` : "No streak yet";
 }
-
-export function sum(numbers) {
-  return numbers.reduce((total, number) => total + number, 0);
-}

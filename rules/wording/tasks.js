@@ -1,5 +1,5 @@
-import { daysBetween } from "../days.js";
-import { WEEKDAY_NAMES, dayFrom } from "./dates.js";
+import { dayDistance } from "../days.js";
+import { WEEKDAY_NAMES, dayFrom, fullDay } from "./dates.js";
 import { counted, dotted } from "./numbers.js";
 import { nameAsSubject, nameInSentence } from "./people.js";
 
@@ -26,7 +26,7 @@ export function repeatLabel({ repeat, repeatDays }) {
 
 export function dueLabel({ section, occurrenceDate, repeat }, today) {
   if (section === "overdue")
-    return `${counted(daysBetween(occurrenceDate, today), "day")} late`;
+    return `${counted(dayDistance(occurrenceDate, today), "day")} late`;
   if (section === "upcoming") return dayFrom(today, occurrenceDate);
   if (repeat !== "none") return null;
   return occurrenceDate ? "Due today" : "Any time";
@@ -48,11 +48,20 @@ export function doneLabel({ completion, assigneeId }, { myId, find }) {
   return `Done by ${nameInSentence(find(completion.userId), myId)}`;
 }
 
+// Two members can share an initial and a colour.
+function assigneeLabel({ assigneeId }, { myId, find }) {
+  return assigneeId ? nameAsSubject(find(assigneeId), myId) : "Anyone";
+}
+
 export function taskCaption(task, today, people) {
   return dotted(
     task.completion ? doneLabel(task, people) : dueLabel(task, today),
     task.rotation && turnLabel(task, people),
     task.repeat !== "none" && repeatLabel(task),
+    task.groupId &&
+      !task.rotation &&
+      !task.completion &&
+      assigneeLabel(task, people),
   );
 }
 
@@ -88,4 +97,17 @@ export function handOverSentence({ reason, by, to }, myId) {
   return by.userId === to.userId
     ? `${giver} took it on`
     : `${giver} assigned it to ${receiver}`;
+}
+
+const ROWS_IN_SIGHT = 5;
+
+// A new task that lands out of sight would seem lost. Null where it is plain to see.
+export function whereSaved(task, shownTasks) {
+  if (!shownTasks.some(({ id }) => id === task.id))
+    return "Saved. You'll find it under All.";
+  if (task.section === "upcoming")
+    return `Saved under Upcoming, for ${fullDay(task.occurrenceDate)}.`;
+  const isFarDown =
+    task.section === "today" && shownTasks.length > ROWS_IN_SIGHT;
+  return isFarDown ? "Saved at the end of Today." : null;
 }

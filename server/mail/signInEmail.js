@@ -16,14 +16,14 @@ function html(code) {
   <meta name="viewport" content="width=device-width, initial-scale=1">
   <title>${SUBJECT}</title>
 </head>
-<body style="margin:0;padding:32px 20px;background:#F7F6F3;color:#17161A;font-family:${FONT}">
-  <table role="presentation" align="center" width="100%" style="max-width:440px;background:#FFFFFF;border:1px solid #E3E1DC;border-radius:16px">
+<body style="margin:0;padding:32px 20px;background:#F7F6F3;color:#1A1917;font-family:${FONT}">
+  <table role="presentation" align="center" width="100%" style="max-width:440px;background:#FFFFFF;border:1px solid #E0DDD6;border-radius:16px">
     <tr><td style="padding:32px">
       <p style="margin:0 0 24px;font-size:17px;font-weight:700"><span aria-hidden="true" style="color:#E9A820">&#9733;</span> Hearthstar</p>
       <h1 style="margin:0 0 16px;font-size:24px">Your sign-in code</h1>
-      <p style="margin:0 0 16px;padding:20px 0;border-radius:12px;background:#17161A;color:#E9A820;font-size:36px;font-weight:700;letter-spacing:8px;text-align:center">${code}</p>
+      <p style="margin:0 0 16px;padding:20px 0;border-radius:12px;background:#1A1917;color:#E9A820;font-size:36px;font-weight:700;letter-spacing:8px;text-align:center">${code}</p>
       <p style="margin:0 0 24px;font-size:15px;line-height:22px">${HOW_TO_USE}</p>
-      <p style="margin:0;color:#5F5C66;font-size:13px;line-height:20px">${NOT_YOU}</p>
+      <p style="margin:0;color:#64615A;font-size:13px;line-height:20px">${NOT_YOU}</p>
     </td></tr>
   </table>
 </body>

@@ -1,5 +1,5 @@
 import { listAchievements } from "../../rules/achievements.js";
-import { WEEK_LENGTH } from "../../rules/streak.js";
+import { CHART_DAYS } from "../../rules/streak.js";
 import { runCommand } from "../database/command.js";
 import { inserting, query, updating, writeRecords } from "../database/sql.js";
 import { holdGroup } from "../spaces/access.js";
@@ -23,7 +23,7 @@ const FACTS = `
         SELECT c.day, count(DISTINCT m."userId") FILTER (WHERE c.day >= g."reviewedOn") AS scorers
         FROM completions c
         LEFT JOIN memberships m ON m."groupId" = g.id AND m."userId" = c."userId" AND m.active
-        WHERE c."spaceId" = g.id AND NOT c.undone AND c.day >= g."reviewedOn" - ${WEEK_LENGTH}
+        WHERE c."spaceId" = g.id AND NOT c.undone AND c.day >= g."reviewedOn" - ${CHART_DAYS}
         GROUP BY c.day
       ) active_day
     ) AS days

@@ -1,4 +1,5 @@
 import { lastSevenDays } from "../../rules/streak.js";
+import { sum } from "../../rules/sum.js";
 import { PERSON_COLUMNS, presentPerson } from "../account/people.js";
 import { query } from "../database/sql.js";
 import { findMembers } from "../groups/members.js";
@@ -52,7 +53,7 @@ async function personalProgress(context, space, starsOf) {
 }
 
 async function groupProgress(context, group, starsOf) {
-  const weekTotal = ({ stars }) => stars.reduce((sum, each) => sum + each);
+  const weekTotal = ({ stars }) => sum(stars);
   const members = (await findMembers(context, group))
     .map((member) => ({
       ...presentPerson(member),

@@ -2,6 +2,7 @@ import { listAchievements } from "../../rules/achievements.js";
 import { dueCelebrations } from "../../rules/celebrations.js";
 import { shiftMonth } from "../../rules/days.js";
 import { lastSevenDays, streakOf } from "../../rules/streak.js";
+import { sum } from "../../rules/sum.js";
 import { activeMembers, openGroup, openSpace } from "./access.js";
 import { prizeOf } from "./months.js";
 import { completionsIn, coversEndOf, resultOf, starsIn } from "./scores.js";
@@ -96,7 +97,7 @@ export const progressRoutes = {
         allTimeStars: starsIn(store, space),
       };
     }
-    const totalOf = ({ stars }) => stars.reduce((sum, count) => sum + count);
+    const totalOf = ({ stars }) => sum(stars);
     return {
       days,
       members: activeMembers(space.group)

@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import fc from "fast-check";
 import {
-  daysBetween,
+  dayDistance,
   shiftDay,
   shiftMonth,
   weekdayOf,
@@ -57,7 +57,7 @@ for (const zone of [
     return assertProperty(
       fc.property(anyDay, fc.integer({ min: -800, max: 800 }), (day, count) => {
         assert.equal(shiftDay(day, count), plusDays(day, count));
-        assert.equal(daysBetween(day, plusDays(day, count)), count);
+        assert.equal(dayDistance(day, plusDays(day, count)), count);
         assert.equal(weekdayOf(day), new Date(day).getUTCDay());
       }),
     );
