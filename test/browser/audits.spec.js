@@ -32,7 +32,7 @@ const OVERLAYS = {
   "/tasks/[id]/edit": [[["Add someone", "Add to the turns"]]],
   "/profile": [
     [["Sign out", "Sign out?"]],
-    [["Delete account", "Delete your account?"]],
+    [["Delete account", "You can't delete your account yet"]],
   ],
   "/groups/[id]": [
     [
@@ -136,6 +136,9 @@ test("a new account's empty, loading, failed and offline states fit 320 and pass
 
   await app.button("Back").click();
   await app.tab("Profile").click();
+  await app.button("Delete account").click();
+  await audit(app, "delete account", app.overlay.button("Delete for good"));
+  await app.overlay.button("Cancel").click();
   await setAirplaneMode(app, true);
   await app.toggle("Assignments").click();
   await audit(app, "banner and toast", app.toast);

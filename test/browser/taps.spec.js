@@ -1,4 +1,4 @@
-import { addTask } from "../support/tasks.js";
+import { addTask, complete } from "../support/tasks.js";
 import { expect, test as base } from "./support/fixtures.js";
 
 // Each test starts on a group's Today, on a touch screen, and makes only the taps that it names.
@@ -15,12 +15,19 @@ test("adding a task takes two taps and typing", async ({ app }) => {
   await app.button("New task").tap();
   await expect(app.field("Title")).toBeFocused();
   await app.page.keyboard.type("Dust");
-  await app.button("Save").tap();
+  // Save's middle lies where "+" was, and a script is quick enough to make that a double tap.
+  await app.button("Save").tap({ position: { x: 30, y: 20 } });
   await expect(app.row("Dust")).toBeVisible();
 });
 
-test("completing takes one tap, and undoing one", async ({ app }) => {
+test("completing takes one tap", async ({ app }) => {
   await app.checkbox("Mop").tap();
+  await app.expectSettled("Mop", true);
+});
+
+test("undoing takes one tap", async ({ app, ann, flat }) => {
+  const { tasks } = await ann.listTasks(flat.id);
+  await complete(ann, tasks[0]);
   await app.expectSettled("Mop", true);
   await app.checkbox("Mop").tap();
   await app.expectSettled("Mop", false);
