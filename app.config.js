@@ -39,8 +39,10 @@ export default function appConfig({ config }) {
       },
     },
     web: { output: "single", favicon: "./assets/favicon.png" },
+    // Set here because the router plugin's options do not reach the web build.
+    extra: { router: { sitemap: false } },
     plugins: [
-      ["expo-router", { sitemap: false }],
+      "expo-router",
       "expo-localization",
       "@react-native-community/datetimepicker",
       [

@@ -1,10 +1,26 @@
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, ScrollView, StyleSheet } from "react-native";
 import { column, step } from "../../design/sizes";
 import { RowSlice } from "./RowGroup";
 
+// In a browser, a list under another screen reports that it is at its top, and would drop the rows in view.
+function renderScroller({ onScroll, ...rest }) {
+  return (
+    <ScrollView
+      {...rest}
+      onScroll={(event) =>
+        event.nativeEvent.layoutMeasurement.height > 0 && onScroll(event)
+      }
+    />
+  );
+}
+
+function PageList(props) {
+  return <FlatList renderScrollComponent={renderScroller} {...props} />;
+}
+
 // A virtualised list in the page's column.
 export function List({
-  as: Scroller = FlatList,
+  as: Scroller = PageList,
   header,
   footer,
   empty,

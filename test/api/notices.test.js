@@ -37,6 +37,14 @@ test("assigning to someone else tells them, and assigning to myself tells nobody
   assertFields(pushes[0].payload, { taskId: task.id, message: notice.message });
 });
 
+test("reassigning a task that is already done tells nobody", async () => {
+  const { ann, ben, people, group } = await makeHome(server);
+  const task = await addTask(ann, group.id);
+  await complete(ann, task);
+  await ann.updateTask(task.id, { assigneeId: ben.id });
+  assert.deepEqual(await noticeCounts(people), [0, 0]);
+});
+
 test("a reassignment tells only the new assignee, and other edits nobody", async () => {
   const { ann, ben, cat, people, group } = await makeHome(server, { size: 3 });
   const task = await addTask(ann, group.id, { assigneeId: null });
