@@ -1,7 +1,6 @@
-import { Button } from "../components/ui/Button";
+import { BackToToday } from "../components/ui/BackToToday";
 import { Page, PageBody } from "../components/ui/Page";
 import { StatusView } from "../components/ui/StatusView";
-import { goToToday } from "../services/navigation";
 
 export default function NotFoundRoute() {
   return (
@@ -12,7 +11,7 @@ export default function NotFoundRoute() {
           title="There's nothing at this address"
           message="The link may be mistyped or out of date."
         >
-          <Button title="Back to Today" onPress={goToToday} />
+          <BackToToday />
         </StatusView>
       </PageBody>
     </Page>

@@ -1,9 +1,7 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { CompletedRow } from "../components/tasks/CompletedRow";
-import { RowList } from "../components/ui/List";
-import { Loaded } from "../components/ui/Loaded";
-import { MoreButton } from "../components/ui/MoreButton";
 import { Page } from "../components/ui/Page";
+import { PagedRows } from "../components/ui/PagedRows";
 import { StatusView } from "../components/ui/StatusView";
 import { useAccount } from "../context/account";
 import { spaceLabel, useActiveSpace } from "../hooks/useSpaces";
@@ -14,22 +12,17 @@ export default function CompletedRoute() {
   const query = useInfiniteQuery(queries.completed(space.id));
   return (
     <Page title="Completed" subtitle={spaceLabel(space)}>
-      <Loaded query={query}>
-        {(tasks) => (
-          <RowList
-            data={tasks}
-            renderRow={(task) => <CompletedRow task={task} />}
-            empty={
-              <StatusView
-                icon="completed"
-                title="Nothing here yet"
-                message="A one-off task stays on Today, ticked, until the day ends. Then it moves here."
-              />
-            }
-            footer={<MoreButton query={query} />}
+      <PagedRows
+        query={query}
+        renderRow={(task) => <CompletedRow task={task} />}
+        empty={
+          <StatusView
+            icon="completed"
+            title="Nothing here yet"
+            message="A one-off task stays on Today, ticked, until the day ends. Then it moves here."
           />
-        )}
-      </Loaded>
+        }
+      />
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { ListHeading } from "../components/tasks/ListHeading";
 import { TaskRow } from "../components/tasks/TaskRow";
-import { Button } from "../components/ui/Button";
+import { BackToToday } from "../components/ui/BackToToday";
 import { List } from "../components/ui/List";
 import { Loaded } from "../components/ui/Loaded";
 import { Page } from "../components/ui/Page";
@@ -10,7 +10,6 @@ import { useMyDay } from "../hooks/useMyDay";
 import { spaceLabel } from "../hooks/useSpaces";
 import { dayHeading } from "../rules/wording/dates";
 import { counted } from "../rules/wording/numbers";
-import { goToToday } from "../services/navigation";
 
 function renderItem({ item: { space, task } }) {
   if (task) return <TaskRow task={task} today={space.today} />;
@@ -40,7 +39,7 @@ export default function MyDayRoute() {
                 title="Your day is clear"
                 message="Nothing is due for you in any of your spaces."
               >
-                <Button title="Back to Today" onPress={goToToday} />
+                <BackToToday />
               </StatusView>
             }
           />

@@ -1,8 +1,6 @@
 import { NoticeRow } from "../components/notices/NoticeRow";
-import { RowList } from "../components/ui/List";
-import { Loaded } from "../components/ui/Loaded";
-import { MoreButton } from "../components/ui/MoreButton";
 import { Page } from "../components/ui/Page";
+import { PagedRows } from "../components/ui/PagedRows";
 import { StatusView } from "../components/ui/StatusView";
 import { useNotices } from "../hooks/useNotices";
 
@@ -10,24 +8,19 @@ export default function NoticesRoute() {
   const { query, isNew } = useNotices();
   return (
     <Page title="Notices">
-      <Loaded query={query}>
-        {(notices) => (
-          <RowList
-            data={notices}
-            renderRow={(notice) => (
-              <NoticeRow notice={notice} isNew={isNew(notice)} />
-            )}
-            empty={
-              <StatusView
-                icon="bell"
-                title="No notices yet"
-                message="You'll hear here when a task or a turn comes to you, and when a month ends."
-              />
-            }
-            footer={<MoreButton query={query} />}
-          />
+      <PagedRows
+        query={query}
+        renderRow={(notice) => (
+          <NoticeRow notice={notice} isNew={isNew(notice)} />
         )}
-      </Loaded>
+        empty={
+          <StatusView
+            icon="bell"
+            title="No notices yet"
+            message="You'll hear here when a task or a turn comes to you, and when a month ends."
+          />
+        }
+      />
     </Page>
   );
 }

@@ -5,7 +5,7 @@ import { themedStyles } from "../../context/palette";
 import { useServices } from "../../context/services";
 import { goToToday } from "../../services/navigation";
 import { closeOverlay } from "../../storage/overlay";
-import { Button } from "../ui/Button";
+import { BackToToday } from "../ui/BackToToday";
 import { StatusView } from "../ui/StatusView";
 
 export function CrashScreen({ error, retry }) {
@@ -30,7 +30,7 @@ export function CrashScreen({ error, retry }) {
         title="Something went wrong"
         message="This screen couldn't be shown. Your tasks and stars are safe."
       >
-        <Button title="Back to Today" onPress={recover} />
+        <BackToToday onPress={recover} />
       </StatusView>
     </View>
   );

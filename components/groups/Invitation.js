@@ -7,6 +7,7 @@ import { refusal } from "../../rules/refusals";
 import { counted } from "../../rules/wording/numbers";
 import { goToToday } from "../../services/navigation";
 import { isPassing } from "../../services/writes";
+import { BackToToday } from "../ui/BackToToday";
 import { Button } from "../ui/Button";
 import { FailureNote } from "../ui/FailureNote";
 import { Loaded } from "../ui/Loaded";
@@ -27,7 +28,7 @@ export function Invitation({ code }) {
         message={query.error.message}
       >
         <Button title="Enter a code" onPress={() => router.replace("/join")} />
-        <Button kind="quiet" title="Back to Today" onPress={goToToday} />
+        <BackToToday kind="quiet" />
       </StatusView>
     );
   }

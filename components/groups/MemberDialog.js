@@ -1,10 +1,10 @@
 import { useAccount } from "../../context/account";
 import { useMembership } from "../../hooks/useMembership";
+import { ROLE_NAMES, nameAsSubject } from "../../rules/wording/people";
 import { showOverlay } from "../../storage/overlay";
 import { Avatar } from "../ui/Avatar";
 import { Button } from "../ui/Button";
 import { CancelButton, ConfirmDialog, Dialog } from "../ui/Dialog";
-import { ROLE_NAMES, nameAsSubject } from "../../rules/wording/people";
 
 const ADMIN_RIGHTS =
   "set the prize, manage members, and change or delete the group";

@@ -2,7 +2,7 @@ import { View } from "react-native";
 import { themedStyles } from "../../context/palette";
 import { ROW_HEIGHT, column, corners, step } from "../../design/sizes";
 import { refusal } from "../../rules/refusals";
-import { goToToday } from "../../services/navigation";
+import { BackToToday } from "./BackToToday";
 import { Button } from "./Button";
 import { Down } from "./Flow";
 import { StatusView } from "./StatusView";
@@ -33,7 +33,7 @@ function ReadFailure({ query }) {
   if (error.status === 404 || error.status === 400) {
     return (
       <StatusView icon="lost" title="Not found" message={error.message}>
-        <Button title="Back to Today" onPress={goToToday} />
+        <BackToToday />
       </StatusView>
     );
   }
