@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useAccount } from "../context/account";
 import { PERSONAL } from "../rules/spaces";
 import { performWrite } from "../services/writes";
-import { useOverlay } from "../storage/overlay";
+import { useIsCovered } from "../storage/overlay";
 import { usePendingTicks } from "../storage/pendingTicks";
 import { useIsLive } from "./sync/useLiveUpdates";
 
@@ -13,7 +13,7 @@ const CALM_MS = 1500;
 
 function useIsCalm() {
   const isTicking = usePendingTicks((ticks) => Object.keys(ticks).length > 0);
-  const isCovered = useOverlay((state) => state.content !== null);
+  const isCovered = useIsCovered();
   const isFocused = useIsFocused();
   return useIsLive() && isFocused && !isTicking && !isCovered;
 }

@@ -18,3 +18,7 @@ export function afterClosing(action) {
     action(...args);
   };
 }
+
+export function useIsCovered() {
+  return useOverlay((state) => state.content !== null);
+}

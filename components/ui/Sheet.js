@@ -79,6 +79,7 @@ export function SheetRows(props) {
   return (
     <RowList
       as={BottomSheetFlatList}
+      initialNumToRender={8}
       empty={
         <StatusView
           icon="search"

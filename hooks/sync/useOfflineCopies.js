@@ -1,20 +1,24 @@
+import { usePathname } from "expo-router";
 import { useEffect } from "react";
 import { useAccount } from "../../context/account";
 import { PERSONAL } from "../../rules/spaces";
 import { pause } from "../../services/pause";
+import { useIsCovered } from "../../storage/overlay";
 import { useSpacesQuery } from "../useSpaces";
 
 const QUIET_MS = 600;
 const BETWEEN_SPACES_MS = 150;
 
 // Keeps every space's list on the device, so that switching draws at once and works offline.
-// It goes one space at a time, after the screen in front has had its turn.
+// It goes one space at a time, and stands back whenever a sheet or a screen opens.
 export function useOfflineCopies() {
   const { queries, queryClient } = useAccount();
   const { data, dataUpdatedAt } = useSpacesQuery();
+  const isCovered = useIsCovered();
+  const pathname = usePathname();
 
   useEffect(() => {
-    if (!data) return undefined;
+    if (!data || isCovered) return undefined;
     let stopped = false;
     const isMissing = ({ queryKey }) => {
       const state = queryClient.getQueryState(queryKey);
@@ -41,5 +45,5 @@ export function useOfflineCopies() {
     return () => {
       stopped = true;
     };
-  }, [data, dataUpdatedAt, queries, queryClient]);
+  }, [data, dataUpdatedAt, isCovered, pathname, queries, queryClient]);
 }
