@@ -5,7 +5,7 @@ export const ROUTES = [
   ["/progress", "Progress", "Earned together"],
   ["/profile", "Profile", "Appearance"],
   ["/completed", "Completed", /^You · Wed 13 Jan/],
-  ["/my-day", "My day", /days late$/],
+  ["/my-day", "My day", /days late · You$/],
   ["/name", "Your name", "Display name"],
   ["/notices", "Notices", /won January/],
   ["/privacy", "Privacy", "Privacy"],
